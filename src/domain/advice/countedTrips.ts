@@ -1,0 +1,64 @@
+import type { Destination } from '../records/destination';
+import type { DestinationDigest } from '../records/digest';
+import type { ClosedTrip, Trip } from '../records/trip';
+import type { LocalDate } from '../time/calendar';
+import {
+  findNearestTarget,
+  getWeeklyTarget,
+  isActiveWeekday,
+  type Departure,
+} from './schedule';
+
+export type UncountedReason =
+  'open' | 'excluded' | 'beforeReset' | 'inactiveWeekday';
+
+/** Ignores one-day overrides, so that pruning them never alters statistics. */
+export function getTripDate(
+  destination: Destination,
+  departure: Departure,
+): LocalDate {
+  return findNearestTarget(departure, date =>
+    getWeeklyTarget(destination, date),
+  ).date;
+}
+
+/** Null when `trip` counts towards the estimate. */
+export function getUncountedReason(
+  destination: Destination,
+  trip: Trip,
+): UncountedReason | null {
+  if (trip.status === 'open') {
+    return 'open';
+  }
+  if (trip.excluded) {
+    return 'excluded';
+  }
+  if (trip.departAt < (destination.estimateResetAt ?? -Infinity)) {
+    return 'beforeReset';
+  }
+  if (!isActiveWeekday(destination, getTripDate(destination, trip))) {
+    return 'inactiveWeekday';
+  }
+  return null;
+}
+
+/** Newest first. */
+export function listCountedTrips({
+  destination,
+  recentTrips,
+}: Pick<DestinationDigest, 'destination' | 'recentTrips'>): ClosedTrip[] {
+  return recentTrips.filter(
+    (trip): trip is ClosedTrip =>
+      getUncountedReason(destination, trip) === null,
+  );
+}
+
+/** Changes whenever `getUncountedReason` could change for an unchanged trip. */
+export function getCountingFingerprint(destination: Destination): string {
+  return JSON.stringify([
+    destination.weekdays,
+    destination.targetArrival,
+    destination.weekdayTargets,
+    destination.estimateResetAt,
+  ]);
+}
