@@ -1,0 +1,5 @@
+export type HapticFeedback = 'leave' | 'arrive';
+
+export interface Haptics {
+  playFeedback(feedback: HapticFeedback): void;
+}
