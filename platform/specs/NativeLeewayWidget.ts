@@ -6,7 +6,7 @@ type RequestFile = { key: string; payload: string };
 export interface Spec extends TurboModule {
   /** Stores the JSON of a `WidgetSnapshot` and reloads the widgets. */
   publishSnapshot(snapshotJson: string): Promise<void>;
-  /** `key` is the file name and `payload` is the file content. */
+  /** `key` is the base name of the file and `payload` is the file content. */
   readRequests(): Promise<RequestFile[]>;
   removeRequests(keys: string[]): Promise<void>;
   /** The payload is the key of the queued request. */
