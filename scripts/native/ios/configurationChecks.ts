@@ -6,7 +6,7 @@ import { readProjectFile } from '../shared/projectFiles';
 import { findSwiftType } from './swiftParser';
 import {
   findInSwiftFiles,
-  getTarget,
+  listBuildConfigurations,
   readEntitlements,
   readInfoPlist,
   TARGET_NAMES,
