@@ -5,6 +5,7 @@ import notifyKit, { type Event } from 'react-native-notify-kit';
 import type { Runtime } from '../src/store/runtime/runtime';
 import { REFRESH_TASK_NAME } from './android/nativeNames';
 import type { PhoneServices } from './createServices';
+import { requestIosBackgroundTime } from './ios/backgroundTime';
 import { toNotificationResponse } from './notifications/notificationMapping';
 
 // Android runs JavaScript for each widget tap, so it needs a fetch only to
@@ -38,7 +39,10 @@ export function registerBackgroundTasks(
     BackgroundFetch.finish(taskId);
   }
 
-  notifyKit.onBackgroundEvent(handleNotificationEvent);
+  notifyKit.onBackgroundEvent(event => {
+    requestIosBackgroundTime();
+    return handleNotificationEvent(event);
+  });
   notifyKit.onForegroundEvent(handleNotificationEvent);
 
   BackgroundFetch.configure(

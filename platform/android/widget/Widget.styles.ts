@@ -24,9 +24,14 @@ export interface WidgetAppearance {
 }
 
 /** The height at which unscaled text fills the widget. */
-const REFERENCE_HEIGHTS = { small: 160, medium: 120 };
+const REFERENCE_HEIGHTS = { small: 160, medium: 130 };
 const MAX_TEXT_SCALE = 1.3;
-const MAX_TIME_FONT_SIZES = { small: 44, medium: 52 };
+const MAX_TIME_HEIGHTS = { small: 58, medium: 64 };
+const LABELS_HEIGHT =
+  TEXT_VARIANTS.label.lineHeight + TEXT_VARIANTS.caption.lineHeight;
+
+const REMAINING_HEIGHT = { flex: 1, width: 'match_parent', height: 0 } as const;
+const REMAINING_WIDTH = { flex: 1, width: 0, height: 'match_parent' } as const;
 
 export type WidgetStyles = ReturnType<typeof createWidgetStyles>;
 
@@ -37,6 +42,7 @@ export function createWidgetStyles({
   systemTextScale,
 }: WidgetAppearance) {
   const colors = PALETTES[colorScheme];
+  const padding = size === 'small' ? SPACING.sm : SPACING.m;
   // A widget cannot scroll, so its text grows only as far as it fits.
   const textScale = clamp(
     Math.min(systemTextScale, height / REFERENCE_HEIGHTS[size]),
@@ -55,39 +61,48 @@ export function createWidgetStyles({
   // Android autosizes text only within exact bounds.
   const autosized = {
     width: 'match_parent',
-    height: 'match_parent',
     adjustsFontSizeToFit: true,
   } as const;
+  const paddingVertical =
+    height < REFERENCE_HEIGHTS[size] ? SPACING.s : padding;
+  const availableTimeHeight =
+    height -
+    2 * paddingVertical -
+    (size === 'small' ? MIN_TOUCH_SIZE : 0) -
+    Math.ceil(LABELS_HEIGHT * textScale);
 
   return {
     card: {
       width: 'match_parent',
       height: 'match_parent',
       flexDirection: size === 'small' ? 'column' : 'row',
-      padding: size === 'small' ? SPACING.sm : SPACING.m,
+      paddingHorizontal: padding,
+      paddingVertical,
       borderRadius: RADIUS.overlay,
       backgroundColor: colors.card as HexColor,
     },
-    summary:
-      size === 'small'
-        ? { flex: 1, width: 'match_parent', height: 0 }
-        : { flex: 1, width: 0, height: 'match_parent' },
-    sidebar: {
-      flex: 1,
-      width: 0,
-      height: 'match_parent',
-      marginLeft: SPACING.m,
-    },
-    remainingHeight: { flex: 1, width: 'match_parent', height: 0 },
+    summary: size === 'small' ? REMAINING_HEIGHT : REMAINING_WIDTH,
+    sidebar: { ...REMAINING_WIDTH, marginLeft: SPACING.m },
+    headlineArea: { ...REMAINING_HEIGHT, justifyContent: 'flex-end' },
+    details: REMAINING_HEIGHT,
     title: getTextStyle('label', colors.text),
     caption: getTextStyle('caption', colors.textSecondary),
     detail: { ...getTextStyle('caption', colors.textLabel), marginTop: 2 },
     time: {
       ...getTextStyle('display', colors.accent),
       ...autosized,
-      fontSize: MAX_TIME_FONT_SIZES[size],
+      height: clamp(
+        availableTimeHeight,
+        TEXT_VARIANTS.label.lineHeight,
+        MAX_TIME_HEIGHTS[size],
+      ),
     },
-    sentence: { ...getTextStyle('strong', colors.text), ...autosized },
+    sentence: {
+      ...getTextStyle('body', colors.textSecondary),
+      ...autosized,
+      height: 'match_parent',
+      paddingVertical: SPACING.xs,
+    },
     button: {
       width: 'match_parent',
       height: MIN_TOUCH_SIZE,

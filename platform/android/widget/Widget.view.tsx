@@ -25,13 +25,14 @@ interface SectionProps {
 
 function Summary({ content, styles }: SectionProps) {
   const { title, caption, headline, headlineKind } = content;
+  const captionText = caption !== '' && (
+    <TextWidget {...SINGLE_LINE} text={caption} style={styles.caption} />
+  );
   return (
     <FlexWidget style={styles.summary}>
       <TextWidget {...SINGLE_LINE} text={title} style={styles.title} />
-      {caption !== '' && (
-        <TextWidget {...SINGLE_LINE} text={caption} style={styles.caption} />
-      )}
-      <FlexWidget style={styles.remainingHeight}>
+      <FlexWidget style={styles.headlineArea}>
+        {captionText}
         <TextWidget
           allowFontScaling={false}
           maxLines={headlineKind === 'time' ? 1 : undefined}
@@ -43,30 +44,25 @@ function Summary({ content, styles }: SectionProps) {
   );
 }
 
-export function WidgetView({
-  content,
-  ...appearance
-}: WidgetAppearance & { content: WidgetContent }) {
-  const styles = createWidgetStyles(appearance);
-  const { title, caption, headline, details, buttonRequest } = content;
-  const button = buttonRequest && (
+function Button({ content: { buttonRequest }, styles }: SectionProps) {
+  const label = buttonRequest ? BUTTON_LABELS[buttonRequest.kind] : 'Open';
+  return (
     <FlexWidget
-      clickAction="ENQUEUE_REQUEST"
-      clickActionData={buttonRequest}
-      accessibilityLabel={`${BUTTON_LABELS[buttonRequest.kind]}, ${title}`}
+      clickAction={buttonRequest ? 'ENQUEUE_REQUEST' : 'OPEN_APP'}
+      clickActionData={buttonRequest ?? undefined}
+      accessibilityLabel={label}
       style={styles.button}
     >
-      <TextWidget
-        {...SINGLE_LINE}
-        text={BUTTON_LABELS[buttonRequest.kind]}
-        style={styles.buttonLabel}
-      />
+      <TextWidget {...SINGLE_LINE} text={label} style={styles.buttonLabel} />
     </FlexWidget>
   );
-  const sidebar = button && (
+}
+
+function Sidebar({ content, styles }: SectionProps) {
+  return (
     <FlexWidget style={styles.sidebar}>
-      <FlexWidget style={styles.remainingHeight}>
-        {details.map(detail => (
+      <FlexWidget style={styles.details}>
+        {content.details.map(detail => (
           <TextWidget
             key={detail}
             {...SINGLE_LINE}
@@ -75,9 +71,17 @@ export function WidgetView({
           />
         ))}
       </FlexWidget>
-      {button}
+      <Button content={content} styles={styles} />
     </FlexWidget>
   );
+}
+
+export function WidgetView({
+  content,
+  ...appearance
+}: WidgetAppearance & { content: WidgetContent }) {
+  const styles = createWidgetStyles(appearance);
+  const { title, caption, headline, details } = content;
   // The widget is drawn as a bitmap, so the label must hold all of its text.
   const spokenLines = [title, `${caption} ${headline}`.trim(), ...details];
   return (
@@ -87,7 +91,11 @@ export function WidgetView({
       style={styles.card}
     >
       <Summary content={content} styles={styles} />
-      {appearance.size === 'small' ? button : sidebar}
+      {appearance.size === 'small' ? (
+        <Button content={content} styles={styles} />
+      ) : (
+        <Sidebar content={content} styles={styles} />
+      )}
     </FlexWidget>
   );
 }

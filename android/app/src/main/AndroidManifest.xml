@@ -19,7 +19,7 @@
     <!-- A merge would inherit maxSdkVersion="33" from the background fetch library. -->
     <uses-permission
         android:name="android.permission.SCHEDULE_EXACT_ALARM"
-        tools:node="replace" />
+        tools:remove="android:maxSdkVersion" />
 
     <!-- Declared by libraries for features that the app does not use. -->
     <uses-permission

@@ -4,7 +4,7 @@
     android:description="@string/widget_description"
     android:initialLayout="@layout/widget_loading"
     android:minWidth="250dp"
-    android:minHeight="110dp"
+    android:minHeight="130dp"
     android:previewImage="@drawable/widget_preview_medium"
     android:resizeMode="horizontal|vertical"
     android:targetCellWidth="4"
