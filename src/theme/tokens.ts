@@ -31,8 +31,11 @@ export const FONT_FAMILIES = {
 /** `maxScale` caps the user's text size for styles that are already large. */
 export const TEXT_VARIANTS = {
   display: { weight: 'bold', size: 64, lineHeight: 72, maxScale: 1.2 },
+  displayUnit: { weight: 'semibold', size: 22, lineHeight: 72, maxScale: 1.2 },
+  headline: { weight: 'bold', size: 30, lineHeight: 38, maxScale: 1.4 },
   figure: { weight: 'bold', size: 24, lineHeight: 32, maxScale: 1.6 },
   screenTitle: { weight: 'bold', size: 22, lineHeight: 30, maxScale: 1.6 },
+  headerTitle: { weight: 'semibold', size: 16, lineHeight: 22, maxScale: 1.4 },
   title: { weight: 'bold', size: 18, lineHeight: 26, maxScale: 2 },
   strong: { weight: 'bold', size: 16, lineHeight: 24, maxScale: 2 },
   body: { weight: 'medium', size: 16, lineHeight: 24, maxScale: 2 },

@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+import type { Pickers } from '../../services/pickers';
+
+export const PickersContext = createContext<Pickers | null>(null);
+
+export function usePickers(): Pickers {
+  const pickers = useContext(PickersContext);
+  if (!pickers) {
+    throw new Error('usePickers requires a PickersContext provider');
+  }
+  return pickers;
+}
