@@ -1,6 +1,12 @@
 import { formatCount } from '../formatCount';
+import type { ConfidenceLevel } from '../records/destination';
 import { getDurationMinutes } from '../records/trip';
-import { formatDuration } from '../time/format';
+import type { LocalDate } from '../time/calendar';
+import {
+  formatDuration,
+  formatTimeAndDay,
+  type TimeSettings,
+} from '../time/format';
 import { countClockMinutes, type Instant } from '../time/units';
 import type { Commute } from './commute';
 import type { Estimate } from './estimate';
@@ -16,6 +22,20 @@ export function formatEstimateSource(estimate: Estimate): string {
     case 'manual':
       return 'Your estimate';
   }
+}
+
+export const CONFIDENCE_ODDS: Record<ConfidenceLevel, string> = {
+  80: '4 in 5',
+  90: '9 in 10',
+  95: '19 in 20',
+};
+
+export function formatMapEstimateAge(
+  fetchedAt: Instant,
+  today: LocalDate,
+  settings: TimeSettings,
+): string {
+  return `estimate from ${formatTimeAndDay(fetchedAt, today, settings)}`;
 }
 
 export function formatCountdown(leaveAt: Instant, now: Instant): string {

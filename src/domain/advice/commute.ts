@@ -9,6 +9,7 @@ import {
   findCommuteDay,
   findNearestTarget,
   getTarget,
+  isCommuteDay,
   type Departure,
 } from './schedule';
 
@@ -136,4 +137,22 @@ export function findConnectingCommute(
       commute.destination.id !== arrivedDestinationId &&
       Math.abs(getDueAt(commute) - arriveAt) <= DUE_SOON_MS,
   );
+}
+
+/** The day on which the user sets off: the day before for a 00:15 target. */
+export function getDueDate(commute: Commute, timeZone: TimeZone): LocalDate {
+  return toLocalDateTime(getDueAt(commute), timeZone).date;
+}
+
+/** The commute that "Going today" would add, if none is scheduled. */
+export function findUnscheduledCommute(
+  digest: DestinationDigest,
+  today: LocalDate,
+  timeZone: TimeZone,
+): Commute | undefined {
+  const estimate = getEstimate(digest);
+  return [today, addDays(today, 1)]
+    .filter(date => !isCommuteDay(digest.destination, date))
+    .map(date => createCommute(digest.destination, estimate, date, timeZone))
+    .find(commute => getDueDate(commute, timeZone) === today);
 }

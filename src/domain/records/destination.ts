@@ -164,3 +164,9 @@ export function createDestinationRecord(
     deleted: false,
   };
 }
+
+/** The fields that the pin editor sets. */
+export type PinFields = Pick<
+  DestinationFields,
+  'originPin' | 'destPin' | 'geofenceRadiusM'
+>;

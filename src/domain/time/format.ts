@@ -75,6 +75,25 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
   return formatDate(date, today);
 }
 
+/** `formatRelativeDate` for use inside a sentence: "today" or "on Monday". */
+export function formatDatePhrase(date: LocalDate, today: LocalDate): string {
+  const label = formatRelativeDate(date, today);
+  return Math.abs(countDays(today, date)) <= 1
+    ? label.toLowerCase()
+    : `on ${label}`;
+}
+
+/** "08:10" on `today`; otherwise with the day: "08:10 yesterday". */
+export function formatTimeAndDay(
+  instant: Instant,
+  today: LocalDate,
+  settings: Pick<TimeSettings, 'timeZone' | 'uses24HourClock'>,
+): string {
+  const time = formatClockTime(instant, settings);
+  const { date } = toLocalDateTime(instant, settings.timeZone);
+  return date === today ? time : `${time} ${formatDatePhrase(date, today)}`;
+}
+
 /** "35 min", "2 h" or "1 h 5 min". */
 export function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);

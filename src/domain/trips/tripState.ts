@@ -23,25 +23,31 @@ export function listOpenTrips(
   return listRecentTrips(digests).filter(isOpenTrip);
 }
 
+export function findOpenTrip(
+  digests: readonly DestinationDigest[],
+  tripId: string,
+): OpenTrip | undefined {
+  return listOpenTrips(digests).find(trip => trip.id === tripId);
+}
+
 /**
- * The trip that Arrive closes: the newest trip, if it is open. Deriving this
- * lets two phones agree without writing a flag.
+ * The trip that Arrive closes: the newest open trip, unless a later trip was
+ * closed after it was opened. Every other open trip is for review. Deriving
+ * this lets two phones agree without writing a flag.
  */
 export function findActiveTrip(
   digests: readonly DestinationDigest[],
 ): OpenTrip | undefined {
-  const [newestTrip] = listRecentTrips(digests);
-  return newestTrip?.status === 'open' && newestTrip.reviewReason === null
-    ? newestTrip
-    : undefined;
-}
-
-/** Open trips that a later trip superseded or whose arrival was rejected. */
-export function listOpenTripsForReview(
-  digests: readonly DestinationDigest[],
-): OpenTrip[] {
-  const activeTrip = findActiveTrip(digests);
-  return listOpenTrips(digests).filter(trip => trip !== activeTrip);
+  const trips = listRecentTrips(digests);
+  const openTrip = trips.find(isOpenTrip);
+  if (!openTrip || openTrip.reviewReason !== null) {
+    return undefined;
+  }
+  const isSuperseded = trips.some(
+    trip =>
+      trip.departAt >= openTrip.departAt && trip.updatedAt > openTrip.updatedAt,
+  );
+  return isSuperseded ? undefined : openTrip;
 }
 
 export function listClosedTripsForReview(

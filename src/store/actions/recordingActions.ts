@@ -1,7 +1,7 @@
 import type { ClosedTrip, OpenTrip } from '../../domain/records/trip';
 import type { Instant } from '../../domain/time/units';
 import { findOutliers } from '../../domain/trips/outliers';
-import { findActiveTrip } from '../../domain/trips/tripState';
+import { findActiveTrip, listRecentTrips } from '../../domain/trips/tripState';
 import { classifyTappedInterval } from '../../domain/trips/tripValidation';
 import type { Transaction } from '../transaction';
 import { requireDigest, requireTrip } from './lookups';
@@ -48,7 +48,14 @@ export function recordDeparture(
       return { outcome: 'duplicate', trip: activeTrip };
     }
   }
-  const trip = createOpenTrip(transaction, input);
+  // Newer than every known trip, so that it is active even if the clock is behind.
+  const updatedAt = Math.max(
+    transaction.now,
+    ...listRecentTrips(transaction.state.digests).map(
+      trip => trip.updatedAt + 1,
+    ),
+  );
+  const trip = { ...createOpenTrip(transaction, input), updatedAt };
   transaction.putTrip(trip);
   return { outcome: 'opened', trip };
 }
@@ -62,7 +69,12 @@ export function closeTrip(
   openTrip: OpenTrip,
   arriveAt: Instant,
 ): ArrivalResult {
-  const closedTrip: ClosedTrip = { ...openTrip, status: 'closed', arriveAt };
+  const closedTrip: ClosedTrip = {
+    ...openTrip,
+    status: 'closed',
+    arriveAt,
+    reviewReason: null,
+  };
   const classification = classifyTappedInterval(closedTrip);
   if (classification !== 'valid') {
     return { outcome: classification, trip: openTrip };

@@ -23,21 +23,16 @@ function listCurrentOverrides(
   return Object.entries(dayOverrides).filter(([date]) => date >= yesterday);
 }
 
-/** A null `override` returns `date` to the weekly schedule. */
 export function setDayOverride(
   transaction: Transaction,
   destinationId: string,
   date: LocalDate,
-  override: DayOverride | null,
+  override: DayOverride,
 ): void {
   const dayOverrides = Object.fromEntries(
     listCurrentOverrides(transaction, destinationId),
   );
-  if (override) {
-    dayOverrides[date] = override;
-  } else {
-    delete dayOverrides[date];
-  }
+  dayOverrides[date] = override;
   updateDestination(transaction, destinationId, { dayOverrides });
 }
 

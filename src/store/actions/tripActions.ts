@@ -4,7 +4,8 @@ import {
   type Trip,
   type TripInterval,
 } from '../../domain/records/trip';
-import { floorToMinute, type Instant } from '../../domain/time/units';
+import { floorToMinute, HOUR_MS, type Instant } from '../../domain/time/units';
+import { findOpenTrip } from '../../domain/trips/tripState';
 import type { Transaction } from '../transaction';
 import { requireDigest, requireTrip } from './lookups';
 import {
@@ -25,6 +26,20 @@ export interface TripFields {
   excluded: boolean;
 }
 
+/** Withdraws Today's offer to add a departure once `trip` supplies it. */
+function clearUnmatchedArrival(
+  transaction: Transaction,
+  trip: ClosedTrip,
+): void {
+  const { unmatchedArrival } = transaction.getLocal('widget');
+  if (
+    unmatchedArrival &&
+    Math.abs(unmatchedArrival.arriveAt - trip.arriveAt) <= HOUR_MS
+  ) {
+    transaction.patchLocal('widget', { unmatchedArrival: null });
+  }
+}
+
 export function addPastTrip(
   transaction: Transaction,
   fields: TripFields,
@@ -38,6 +53,7 @@ export function addPastTrip(
     confirmed: true,
   };
   transaction.putTrip(trip);
+  clearUnmatchedArrival(transaction, trip);
   return trip;
 }
 
@@ -87,6 +103,17 @@ export async function deleteTrip(
 ): Promise<void> {
   const trip = (await transaction.readTrips([tripId])).get(tripId);
   if (trip && !trip.deleted) {
+    putTripRevision(transaction, toTombstone(trip));
+  }
+}
+
+/** Does nothing when another source has closed the trip in the meantime. */
+export function discardOpenTrip(
+  transaction: Transaction,
+  tripId: string,
+): void {
+  const trip = findOpenTrip(transaction.state.digests, tripId);
+  if (trip) {
     putTripRevision(transaction, toTombstone(trip));
   }
 }

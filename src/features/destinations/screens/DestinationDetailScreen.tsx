@@ -1,0 +1,7 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+export function DestinationDetailScreen(
+  _props: StaticScreenProps<{ destinationId: string }>,
+) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DestinationListScreen() {
+  return null;
+}

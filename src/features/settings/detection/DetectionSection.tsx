@@ -1,0 +1,3 @@
+export function DetectionSection() {
+  return null;
+}

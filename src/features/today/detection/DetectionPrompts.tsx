@@ -1,0 +1,3 @@
+export function DetectionPrompts() {
+  return null;
+}

@@ -1,0 +1,133 @@
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { DividedList } from '../../../components/DividedList';
+import { Screen } from '../../../components/layout/Screen';
+import { ActionRow } from '../../../components/rows/ActionRow';
+import { Text } from '../../../components/Text';
+import { BannerView, type BannerViewProps } from '../components/Banner.view';
+import { RecordButtonView } from '../components/RecordButton.view';
+import { WelcomeHeadline, WelcomeSteps } from '../components/Welcome.view';
+import type { TodayModel } from '../model/todayModel';
+import { useStyles } from './TodayScreen.styles';
+
+export type TodaySheet = 'destination' | 'plans' | 'source' | 'timeAdjust';
+
+export interface TodayScreenViewProps extends Pick<BannerViewProps, 'Timer'> {
+  dateText: string;
+  /** Null without destinations. */
+  model: TodayModel | null;
+  /** Questions and warnings, shown below the card. */
+  children?: ReactNode;
+  onRecord(): void;
+  onOpenSheet(sheet: TodaySheet): void;
+  onAddDestination(): void;
+}
+
+function CommuteControls({
+  model,
+  onRecord,
+  onOpenSheet,
+}: { model: TodayModel } & Pick<
+  TodayScreenViewProps,
+  'onRecord' | 'onOpenSheet'
+>) {
+  const styles = useStyles();
+  const isTravelling = model.banner.kind === 'trip';
+  return (
+    <>
+      <DividedList>
+        <ActionRow
+          icon={faLocationDot}
+          overline="Destination"
+          title={model.digest.destination.name}
+          onPress={() => onOpenSheet('destination')}
+        />
+        <ActionRow
+          icon={faClock}
+          overline="Target arrival"
+          title={model.targetText}
+          description={model.scheduleNote}
+          onPress={() => onOpenSheet('plans')}
+        />
+      </DividedList>
+      <RecordButtonView
+        isTravelling={isTravelling}
+        onPress={onRecord}
+        onLongPress={() => onOpenSheet('timeAdjust')}
+      />
+      <View style={styles.links}>
+        <Button
+          variant="link"
+          label={isTravelling ? 'Got there earlier?' : 'Left earlier?'}
+          onPress={() => onOpenSheet('timeAdjust')}
+        />
+        <Button
+          variant="link"
+          label="Change plans"
+          onPress={() => onOpenSheet('plans')}
+        />
+      </View>
+    </>
+  );
+}
+
+export function TodayScreenView({
+  dateText,
+  model,
+  Timer,
+  children,
+  onRecord,
+  onOpenSheet,
+  onAddDestination,
+}: TodayScreenViewProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Screen>
+      <View style={[styles.statusBarFill, { height: insets.top }]} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.overscrollFill} />
+        <View style={styles.banner}>
+          <View style={styles.bannerHeader}>
+            <Text role="heading" variant="screenTitle" color="onFill">
+              Leeway
+            </Text>
+            <Text variant="label" color="onFillSecondary">
+              {dateText}
+            </Text>
+          </View>
+          <View style={styles.bannerBody}>
+            {model ? (
+              <BannerView
+                banner={model.banner}
+                Timer={Timer}
+                onOpenSource={() => onOpenSheet('source')}
+              />
+            ) : (
+              <WelcomeHeadline />
+            )}
+          </View>
+        </View>
+        <View style={styles.body}>
+          <Card style={styles.card}>
+            {model ? (
+              <CommuteControls
+                model={model}
+                onRecord={onRecord}
+                onOpenSheet={onOpenSheet}
+              />
+            ) : (
+              <WelcomeSteps onAddDestination={onAddDestination} />
+            )}
+          </Card>
+          {children}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
