@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import type { z } from 'zod';
+import {
+  localDateSchema,
+  localTimeSchema,
+} from '../../../src/domain/records/fields';
+import type {
+  DatePickerProps,
+  PickerProps,
+  Pickers,
+} from '../../../src/services/pickers';
+import { CONTROL_HEIGHT, SPACING } from '../../../src/theme/tokens';
+
+const INPUT_STYLE = {
+  boxSizing: 'border-box',
+  width: '100%',
+  minWidth: 0,
+  minHeight: CONTROL_HEIGHT,
+  padding: `${SPACING.sm}px ${SPACING.sm}px ${SPACING.sm}px ${SPACING.m}px`,
+  border: 0,
+  borderRadius: 12,
+  background: 'transparent',
+} as const;
+
+interface InputPickerProps
+  extends PickerProps<string>, Pick<DatePickerProps, 'minDate' | 'maxDate'> {
+  type: 'time' | 'date';
+  schema: z.ZodType<string>;
+}
+
+/** Like a phone picker, it only ever reports a complete value. */
+function InputPicker({
+  type,
+  schema,
+  value,
+  onChange,
+  ...props
+}: InputPickerProps) {
+  const [incompleteText, setIncompleteText] = useState<string | null>(null);
+  return (
+    <input
+      type={type}
+      aria-label={props.accessibilityLabel}
+      value={incompleteText ?? value}
+      min={props.minDate}
+      max={props.maxDate}
+      onChange={({ target }) => {
+        const isComplete = schema.safeParse(target.value).success;
+        setIncompleteText(isComplete ? null : target.value);
+        if (isComplete) {
+          onChange(target.value);
+        }
+      }}
+      onBlur={() => setIncompleteText(null)}
+      style={{
+        ...INPUT_STYLE,
+        ...props.textStyle,
+        colorScheme: props.colorScheme,
+      }}
+    />
+  );
+}
+
+export const browserPickers: Pickers = {
+  TimePicker: props => (
+    <InputPicker {...props} type="time" schema={localTimeSchema} />
+  ),
+  DatePicker: props => (
+    <InputPicker {...props} type="date" schema={localDateSchema} />
+  ),
+};
