@@ -1,0 +1,31 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './dev/chromium';
+
+const port = Number(process.env.TEST_PORT ?? 4317);
+const buildDirectory = `../build/test-${port}`;
+const viteOptions = `--config dev/vite.config.mts --outDir ${buildDirectory} --logLevel warn`;
+
+export default defineConfig({
+  testDir: 'test/browser',
+  outputDir: `test-results/${port}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    launchOptions: getChromiumLaunchOptions(),
+    actionTimeout: 20_000,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    viewport: { width: 1600, height: 900 },
+  },
+  // A development build reports the warnings of `npm run dev` and loads faster.
+  webServer: {
+    command: `vite build ${viteOptions} --mode development --minify false --emptyOutDir && vite preview ${viteOptions} --port ${port} --strictPort`,
+    env: { NODE_ENV: 'development' },
+    url: `http://127.0.0.1:${port}`,
+    timeout: 180_000,
+  },
+});
