@@ -29,8 +29,8 @@ function explainEstimate(estimate: Estimate, level: ConfidenceLevel): string {
   const coverage = `That was enough for ${coveredCount} of your last ${trips.length} trips.`;
   const missingCount = getRequiredTripCount(level) - trips.length;
   return missingCount > 0
-    ? `${coverage} Being on time ${CONFIDENCE_ODDS[level]} takes ${formatCount(missingCount, 'more trip')}.`
-    : `${coverage} It aims to have you on time about ${CONFIDENCE_ODDS[level]}.`;
+    ? `${coverage} Leeway needs ${formatCount(missingCount, 'more trip')} to promise ${CONFIDENCE_ODDS[level]} on time.`
+    : `${coverage} Expect to be on time on about ${CONFIDENCE_ODDS[level]} trips.`;
 }
 
 export function explainLeaveTime(
