@@ -32,6 +32,7 @@ const meta = {
   args: {
     dateText: 'Mon 11 Jan',
     model: null,
+    isLocked: false,
     Timer: () => <ElapsedTimerView elapsedSeconds={754} />,
     onRecord: action('record'),
     onOpenSheet: action('open sheet'),

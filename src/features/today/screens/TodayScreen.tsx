@@ -7,6 +7,7 @@ import { findActiveTrip } from '../../../domain/trips/tripState';
 import { useAppState, useStore } from '../../../store/storeContext';
 import { ElapsedTimer } from '../components/ElapsedTimer';
 import { DetectionPrompts } from '../detection/DetectionPrompts';
+import { useDoubleTapLock } from '../hooks/useDoubleTapLock';
 import { useTimeContext } from '../hooks/useTimeContext';
 import { useTripRecording } from '../hooks/useTripRecording';
 import { createTodayModel } from '../model/todayModel';
@@ -25,6 +26,7 @@ export function TodayScreen() {
   const isForeground = useAppState(state => state.isForeground);
   const time = useTimeContext();
   const { startTrip, endTrip } = useTripRecording();
+  const { isLocked, lockTaps } = useDoubleTapLock();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [sheet, setSheet] = useState<TodaySheet | null>(null);
 
@@ -55,13 +57,20 @@ export function TodayScreen() {
         dateText={formatDate(time.today, time.today)}
         model={model}
         Timer={ElapsedTimer}
-        onRecord={() => recordAt(clock.now())}
+        isLocked={isLocked}
+        onRecord={() => {
+          lockTaps();
+          recordAt(clock.now());
+        }}
         onOpenSheet={setSheet}
         onAddDestination={() => navigation.navigate('DestinationEdit', {})}
       >
         <StorageNotices />
         <ConnectingTripOffer
-          onStart={destinationId => startTrip(destinationId, clock.now())}
+          onStart={destinationId => {
+            lockTaps();
+            startTrip(destinationId, clock.now());
+          }}
         />
         <DetectionPrompts />
         <TripReviews />

@@ -1,7 +1,7 @@
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -23,6 +23,8 @@ export interface TodayScreenViewProps extends Pick<BannerViewProps, 'Timer'> {
   model: TodayModel | null;
   /** Questions and warnings, shown below the card. */
   children?: ReactNode;
+  /** Ignores taps, because the layout can shift between two rapid ones. */
+  isLocked: boolean;
   onRecord(): void;
   onOpenSheet(sheet: TodaySheet): void;
   onAddDestination(): void;
@@ -30,11 +32,12 @@ export interface TodayScreenViewProps extends Pick<BannerViewProps, 'Timer'> {
 
 function CommuteControls({
   model,
+  isLocked,
   onRecord,
   onOpenSheet,
 }: { model: TodayModel } & Pick<
   TodayScreenViewProps,
-  'onRecord' | 'onOpenSheet'
+  'isLocked' | 'onRecord' | 'onOpenSheet'
 >) {
   const styles = useStyles();
   const isTravelling = model.banner.kind === 'trip';
@@ -57,6 +60,7 @@ function CommuteControls({
       </DividedList>
       <RecordButtonView
         isTravelling={isTravelling}
+        isLocked={isLocked}
         onPress={onRecord}
         onLongPress={() => onOpenSheet('timeAdjust')}
       />
@@ -81,6 +85,7 @@ export function TodayScreenView({
   model,
   Timer,
   children,
+  isLocked,
   onRecord,
   onOpenSheet,
   onAddDestination,
@@ -118,6 +123,7 @@ export function TodayScreenView({
             {model ? (
               <CommuteControls
                 model={model}
+                isLocked={isLocked}
                 onRecord={onRecord}
                 onOpenSheet={onOpenSheet}
               />
@@ -128,6 +134,7 @@ export function TodayScreenView({
           {children}
         </View>
       </ScrollView>
+      {isLocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import {
   getDurationMinutes,
   getTripTimeZone,
 } from '../../../domain/records/trip';
-import { formatDate, formatDuration } from '../../../domain/time/format';
+import { formatDuration, formatLocalDate } from '../../../domain/time/format';
 import { toLocalDateTime } from '../../../domain/time/timeZone';
 import { createStyles } from '../../../theme/createStyles';
 import { RADIUS, SPACING } from '../../../theme/tokens';
@@ -53,7 +53,7 @@ export function SourceSheetView({
               style={styles.row}
             >
               <Text variant="note" color="textLabel" style={styles.date}>
-                {formatDate(date, time.today)}
+                {formatLocalDate(date, 'EEE d MMM')}
               </Text>
               <View style={styles.track}>
                 <View
