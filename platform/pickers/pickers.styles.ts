@@ -1,5 +1,10 @@
 import { createStyles } from '../../src/theme/createStyles';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../src/theme/tokens';
+import {
+  CONTROL_HEIGHT,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+} from '../../src/theme/tokens';
 
 const touchTarget = {
   minHeight: MIN_TOUCH_SIZE,
@@ -8,7 +13,7 @@ const touchTarget = {
 } as const;
 
 export const useStyles = createStyles(({ colors, getTextStyle }) => ({
-  field: { ...touchTarget, flexGrow: 1, flexShrink: 1, alignSelf: 'stretch' },
+  field: { ...touchTarget, minHeight: CONTROL_HEIGHT },
   pressed: { opacity: 0.6 },
   backdrop: { flex: 1, backgroundColor: colors.sheetBackdrop },
   dismissArea: { flex: 1 },
