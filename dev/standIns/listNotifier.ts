@@ -65,7 +65,10 @@ export function createListNotifier(clock: Clock) {
       return 'scheduled';
     },
     cancel: async id => removeNotification(id),
-    listPendingIds: async () => state.getState().pending.map(({ id }) => id),
+    async listPendingIds() {
+      deliverDueNotifications();
+      return state.getState().pending.map(({ id }) => id);
+    },
     permission: async () => state.getState().permission,
     async requestPermission() {
       if (state.getState().permission === 'undetermined') {
@@ -88,6 +91,8 @@ export function createListNotifier(clock: Clock) {
     deliveryLog,
     deliverDueNotifications,
     removeNotification,
+    /** As after a force stop on Android. */
+    erasePendingNotifications: () => state.setState({ pending: [] }),
   };
 }
 

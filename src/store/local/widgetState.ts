@@ -7,4 +7,7 @@ export const widgetStateSchema = z.object({
     .object({ destinationId: idSchema, arriveAt: instantSchema })
     .nullable()
     .default(null),
+  /** Newest first. A malformed request is identified by its queue key. */
+  appliedRequestIds: z.array(z.string()).default([]),
+  publishedSnapshotHash: z.string().nullable().default(null),
 });
