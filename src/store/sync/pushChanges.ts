@@ -1,0 +1,119 @@
+import { chunk } from 'es-toolkit/array/chunk';
+import {
+  encodeDestination,
+  encodeTrip,
+  type SyncRecord,
+} from '../../domain/sync/syncRecord';
+import type { SyncState } from '../local/syncState';
+import type { Transaction } from '../transaction';
+import { listStoredDestinations } from './mergeRecords';
+import { getSyncState, type SyncContext } from './syncContext';
+
+/** The approximate number of records in one transaction and one push. */
+const BATCH_SIZE = 400;
+/** A page holds about three days of trips. */
+const PAGES_PER_READ = 16;
+
+interface OutboxBatch {
+  destinationIds: Set<string>;
+  tripIds: Set<string>;
+  endSequence: number;
+}
+
+async function pushRecords(
+  { syncStore, accountId }: SyncContext,
+  records: SyncRecord[],
+): Promise<void> {
+  if (records.length > 0) {
+    await syncStore.push(records, accountId);
+  }
+}
+
+/** Reads whole entries until they name `BATCH_SIZE` records. */
+async function readOutboxBatch(transaction: Transaction): Promise<OutboxBatch> {
+  const { outboxStart, outboxEnd } = transaction.getLocal('sync');
+  const destinationIds = new Set<string>();
+  const tripIds = new Set<string>();
+  let sequence = outboxStart;
+  let idCount = 0;
+  while (sequence < outboxEnd && idCount < BATCH_SIZE) {
+    for (const entry of await transaction.readOutboxEntries([sequence])) {
+      entry.destinationIds.forEach(id => destinationIds.add(id));
+      entry.tripIds.forEach(id => tripIds.add(id));
+      idCount += entry.destinationIds.length + entry.tripIds.length;
+    }
+    sequence += 1;
+  }
+  return { destinationIds, tripIds, endSequence: sequence };
+}
+
+/** An edit made during the push is in a later entry, so it is not truncated. */
+async function pushOutboxBatch(context: SyncContext): Promise<void> {
+  const { store } = context;
+  const batch = await store.transact(readOutboxBatch);
+  const destinations = listStoredDestinations(store.getState()).filter(
+    destination => batch.destinationIds.has(destination.id),
+  );
+  await pushRecords(context, destinations.map(encodeDestination));
+  for (const tripIds of chunk([...batch.tripIds], BATCH_SIZE)) {
+    const trips = await store.transact(transaction =>
+      transaction.readTrips(tripIds),
+    );
+    await pushRecords(context, [...trips.values()].map(encodeTrip));
+  }
+  await store.transact(transaction => {
+    // Recovery resets a corrupt sync state, and its sequence numbers with it.
+    const { outboxEnd } = transaction.getLocal('sync');
+    transaction.truncateOutbox(Math.min(batch.endSequence, outboxEnd));
+  });
+}
+
+/** A null cursor means that recovery restarted the upload in the meantime. */
+function saveUploadProgress(
+  { store }: SyncContext,
+  progress: Partial<SyncState>,
+): Promise<void> {
+  return store.transact(transaction => {
+    if (transaction.getLocal('sync').cursor !== null) {
+      transaction.patchLocal('sync', progress);
+    }
+  });
+}
+
+/** Resumes after `lastUploadedPageId`. Later changes are in the outbox. */
+async function pushAllRecords(context: SyncContext): Promise<void> {
+  const { store } = context;
+  const { lastUploadedPageId } = getSyncState(store);
+  const pageIds = await store.transact(transaction =>
+    transaction.listPageIds(),
+  );
+  const remainingPageIds = pageIds.filter(
+    pageId => lastUploadedPageId === null || pageId > lastUploadedPageId,
+  );
+  let batch = listStoredDestinations(store.getState()).map(encodeDestination);
+  for (const pageIdGroup of chunk(remainingPageIds, PAGES_PER_READ)) {
+    const trips = await store.transact(transaction =>
+      transaction.readPages(pageIdGroup),
+    );
+    batch = [...batch, ...trips.map(encodeTrip)];
+    if (batch.length >= BATCH_SIZE) {
+      await pushRecords(context, batch);
+      await saveUploadProgress(context, {
+        lastUploadedPageId: pageIdGroup.at(-1),
+      });
+      batch = [];
+    }
+  }
+  await pushRecords(context, batch);
+  await saveUploadProgress(context, { needsFullUpload: false });
+}
+
+export async function pushChanges(context: SyncContext): Promise<void> {
+  const { store } = context;
+  if (getSyncState(store).needsFullUpload) {
+    await pushAllRecords(context);
+  }
+  while (getSyncState(store).outboxStart < getSyncState(store).outboxEnd) {
+    await pushOutboxBatch(context);
+  }
+}
