@@ -1,9 +1,8 @@
-import type { LocationPermission } from '../../services/locationProvider';
-
 export interface LocationStatus {
-  permission: LocationPermission;
+  /** True when the system rejected the regions, as it does with location off. */
+  hasRegistrationError: boolean;
 }
 
 export const INITIAL_LOCATION_STATUS: LocationStatus = {
-  permission: 'undetermined',
+  hasRegistrationError: false,
 };

@@ -1,0 +1,202 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { DUE_SOON_MS, getDueAt, rankNextCommutes } from '../advice/commute';
+import { getTripDate } from '../advice/countedTrips';
+import { isCommuteDay } from '../advice/schedule';
+import type { RegionCrossing } from '../location/region';
+import type { PinField, PinRegion } from '../location/regionPlan';
+import type { Destination } from '../records/destination';
+import { isClosedTrip } from '../records/trip';
+import { HOUR_MS, MINUTE_MS, type Instant } from '../time/units';
+import { listRecentTrips } from '../trips/tripState';
+import {
+  findCandidateRegion,
+  findLatestCandidate,
+  type DetectionCandidate,
+  type DetectionContext,
+} from './candidate';
+import {
+  findPairedDeparture,
+  findTripToClose,
+  isEntryRecorded,
+} from './tripMatching';
+
+const DEBOUNCE_MS = 10 * MINUTE_MS;
+/** An exit earlier than this before the leave time has no prompt. */
+const MAX_DEPARTURE_LEAD_MS = 3 * HOUR_MS;
+/** For this long after a trip, another arrival needs a known departure. */
+const REPEAT_ARRIVAL_WINDOW_MS = 12 * HOUR_MS;
+
+type CandidateFields = Pick<
+  DetectionCandidate,
+  'kind' | 'destinationId' | 'state'
+>;
+
+function hasRecentCandidate(
+  context: DetectionContext,
+  region: PinRegion,
+  kind: DetectionCandidate['kind'],
+  at: Instant,
+): boolean {
+  const latest = findLatestCandidate(context, region, kind);
+  return !!latest && !latest.hasReturned && at - latest.at <= DEBOUNCE_MS;
+}
+
+function rankRegionCommutes(
+  { digests, timeZone }: DetectionContext,
+  region: PinRegion,
+  field: PinField,
+  at: Instant,
+) {
+  const regionDigests = digests.filter(({ destination }) =>
+    region.destinationIds[field].includes(destination.id),
+  );
+  return rankNextCommutes(regionDigests, at, timeZone);
+}
+
+/** An exit with no commute due is kept without a prompt, for pairing. */
+function detectDeparture(
+  context: DetectionContext,
+  region: PinRegion,
+  at: Instant,
+): CandidateFields | undefined {
+  const [commute] = rankRegionCommutes(context, region, 'originPin', at);
+  if (!commute || hasRecentCandidate(context, region, 'depart', at)) {
+    return undefined;
+  }
+  // An exit just after an arrival is position noise, unless a commute connects.
+  const maxLeadMs = hasRecentCandidate(context, region, 'arrive', at)
+    ? DUE_SOON_MS
+    : MAX_DEPARTURE_LEAD_MS;
+  return {
+    kind: 'depart',
+    destinationId: commute.destination.id,
+    state: getDueAt(commute) - at <= maxLeadMs ? 'pending' : 'expired',
+  };
+}
+
+/** The exit from `region`, when no other crossing has been seen since. */
+function findRoundTripDeparture(
+  context: DetectionContext,
+  region: PinRegion,
+): DetectionCandidate | undefined {
+  const latest = context.candidates.at(-1);
+  return latest?.kind === 'depart' &&
+    findCandidateRegion(context, latest) === region
+    ? latest
+    : undefined;
+}
+
+/** True on a commute day whose trip has not been recorded. */
+function isArrivalExpected(
+  { digests, timeZone }: DetectionContext,
+  destination: Destination,
+  at: Instant,
+): boolean {
+  const utcOffsetMin = timeZone.getOffsetMinutes(at);
+  const date = getTripDate(destination, { departAt: at, utcOffsetMin });
+  const isRecorded = listRecentTrips(digests)
+    .filter(isClosedTrip)
+    .some(
+      trip =>
+        trip.destinationId === destination.id &&
+        at - trip.arriveAt < REPEAT_ARRIVAL_WINDOW_MS,
+    );
+  return isCommuteDay(destination, date) && !isRecorded;
+}
+
+/** Prefers an open trip, then the latest origin exit, then the schedule. */
+function findArrivalDestination(
+  context: DetectionContext,
+  region: PinRegion,
+  at: Instant,
+): Destination | undefined {
+  const options = rankRegionCommutes(context, region, 'destPin', at).map(
+    ({ destination }) => ({
+      destination,
+      openTrip: findTripToClose(context, destination.id, at),
+      departure: findPairedDeparture(context, destination.id, at),
+    }),
+  );
+  const startedOption =
+    options.find(
+      ({ destination, openTrip }) => openTrip?.destinationId === destination.id,
+    ) ??
+    options.find(({ openTrip }) => openTrip) ??
+    maxBy(
+      options.filter(({ departure }) => departure),
+      ({ departure }) => departure?.at ?? -Infinity,
+    );
+  if (startedOption || findRoundTripDeparture(context, region)) {
+    return startedOption?.destination;
+  }
+  return options.find(({ destination }) =>
+    isArrivalExpected(context, destination, at),
+  )?.destination;
+}
+
+/** True while an arrival awaits an answer and no other origin has been left. */
+function hasUnansweredArrival(
+  context: DetectionContext,
+  region: PinRegion,
+): boolean {
+  const arrival = findLatestCandidate(context, region, 'arrive');
+  return (
+    arrival?.state === 'pending' &&
+    !context.candidates.some(
+      candidate =>
+        candidate.kind === 'depart' &&
+        candidate.at > arrival.at &&
+        findCandidateRegion(context, candidate) !== region,
+    )
+  );
+}
+
+function detectArrival(
+  context: DetectionContext,
+  region: PinRegion,
+  at: Instant,
+): CandidateFields | undefined {
+  if (
+    hasRecentCandidate(context, region, 'arrive', at) ||
+    hasUnansweredArrival(context, region) ||
+    isEntryRecorded(context, region, at)
+  ) {
+    return undefined;
+  }
+  const destination = findArrivalDestination(context, region, at);
+  return (
+    destination && {
+      kind: 'arrive',
+      destinationId: destination.id,
+      state: 'pending',
+    }
+  );
+}
+
+/** Returns the candidates after `crossing`. A new one takes `candidateId`. */
+export function applyCrossing(
+  context: DetectionContext,
+  { regionId, transition, at }: RegionCrossing,
+  candidateId: string,
+): DetectionCandidate[] {
+  const region = context.regions.find(({ id }) => id === regionId);
+  if (!region) {
+    return [...context.candidates];
+  }
+  const isEntry = transition === 'enter';
+  const abandonedDeparture = isEntry && findRoundTripDeparture(context, region);
+  const candidates = context.candidates.map(candidate =>
+    candidate === abandonedDeparture
+      ? { ...candidate, hasReturned: true }
+      : candidate,
+  );
+  const fields = isEntry
+    ? detectArrival(context, region, at)
+    : detectDeparture(context, region, at);
+  if (fields) {
+    candidates.push({ id: candidateId, ...fields, at, hasReturned: false });
+  }
+  // The system can report crossings out of order.
+  return sortBy(candidates, ['at']);
+}
