@@ -1,0 +1,127 @@
+import { deburr } from 'es-toolkit/string/deburr';
+import type { CsvRow } from './csvRows';
+import { parseDateTimeCell } from './dateTimeCell';
+import { parseDurationMinutes } from './durationCell';
+
+export type ColumnRole =
+  | 'date'
+  | 'departure'
+  | 'arrivalDate'
+  | 'arrival'
+  | 'duration'
+  | 'destination'
+  | 'note'
+  | 'excluded'
+  | 'utcOffset';
+
+export interface Column {
+  index: number;
+  title: string;
+  /** `title` as lowercase words without accents or punctuation. */
+  header: string;
+  /** The first non-blank values. */
+  samples: string[];
+}
+
+export type Columns = Partial<Record<ColumnRole, Column>>;
+
+type ColumnRule = [
+  role: ColumnRole,
+  headerPattern: RegExp,
+  acceptsValue: (cell: string) => boolean,
+];
+
+const hasTime = (cell: string) =>
+  typeof parseDateTimeCell(cell)?.timeMs === 'number';
+const hasDate = (cell: string) => Boolean(parseDateTimeCell(cell)?.date);
+const isDuration = (cell: string) => parseDurationMinutes(cell) !== null;
+const isDurationOnly = (cell: string) => isDuration(cell) && !hasTime(cell);
+const isName = (cell: string) => !isDuration(cell) && !parseDateTimeCell(cell);
+const isAnyValue = () => true;
+
+const START_PATTERN =
+  /\b(start\w*|begin\w*|began|depart\w*|dep|leav\w+|left|set (off|out)|abfahrt|debut|salida|inicio)\b|^(time )?(from|out|von)( time)?$/;
+const END_PATTERN =
+  /\b(stop(ped|time)?|end(e|ed|ing|time|date)?|finish\w*|arriv\w+|arr|reached|got|ankunft|fin|llegada)\b|^(time )?(to|in|until|bis)( time)?$/;
+/** Plans and other measurements, which can resemble a trip's own columns. */
+const IGNORED_PATTERN =
+  /\b(planned|scheduled|target|expected|estimated?|predicted|average|avg|delay|late|wait(ing)?|id|km|miles?|mileage|odometer|distance)\b/;
+
+/** In order of precedence. A role takes one column, and a column one role. */
+const COLUMN_RULES: ColumnRule[] = [
+  ['utcOffset', /\b(utc|gmt|zone) offset\b/, isAnyValue],
+  ['excluded', /^excluded?\b/, isAnyValue],
+  ['departure', START_PATTERN, hasTime],
+  ['arrival', END_PATTERN, hasTime],
+  ['arrivalDate', END_PATTERN, hasDate],
+  ['duration', /\b(duration|elapsed|dauer|duree|duracion)\b/, isDuration],
+  [
+    'duration',
+    /\b(travel|trip|journey|commute|drive|driving|ride|total) ?(time|min)/,
+    isDuration,
+  ],
+  ['duration', /\b(mins?|minut\w+|took|taken|time to|spent)\b/, isDuration],
+  ['departure', /time|\b(when|zeit|uhrzeit|heure|hora)\b/, hasTime],
+  ['departure', /date|datum|fecha/, hasTime],
+  ['date', START_PATTERN, hasDate],
+  ['date', /date|\b(day|when|datum|fecha)\b/, hasDate],
+  ['duration', /\b(length|total|hours|hrs|seconds|secs)\b/, isDuration],
+  ['duration', /\b(time|commute)\b/, isDurationOnly],
+  ['destination', /\b(destinations?|dest|ziel|destino)\b/, isAnyValue],
+  [
+    'destination',
+    /^((going |where )?to|where|direction|(end |arrival |to )?(place|location))$/,
+    isName,
+  ],
+  [
+    'note',
+    /\b(notes?|comments?|remarks?|memo|description|notiz|notas?)\b/,
+    isAnyValue,
+  ],
+];
+
+function normalizeHeader(title: string): string {
+  return deburr(title.normalize('NFKC'))
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .replace(/[^a-z]+/g, ' ')
+    .trim();
+}
+
+/** The titled columns of `headerRow`. */
+export function listColumns(headerRow: CsvRow, dataRows: CsvRow[]): Column[] {
+  return headerRow.cells
+    .map((cell, index) => ({ index, title: cell.trim() }))
+    .filter(({ title }) => title !== '')
+    .map(({ index, title }) => ({
+      index,
+      title,
+      header: normalizeHeader(title),
+      samples: dataRows
+        .map(row => row.cells[index]?.trim() ?? '')
+        .filter(cell => cell !== ''),
+    }));
+}
+
+/** Uses values as well as titles, since "To" can hold times or places. */
+export function assignColumnRoles(allColumns: Column[]): Columns {
+  const columns: Columns = {};
+  let candidates = allColumns.filter(
+    ({ header }) => !IGNORED_PATTERN.test(header),
+  );
+  // A column without samples is matched last, by its title alone.
+  for (const allowsBlank of [false, true]) {
+    for (const [role, headerPattern, acceptsValue] of COLUMN_RULES) {
+      const column = candidates.find(
+        ({ header, samples }) =>
+          headerPattern.test(header) &&
+          (allowsBlank ? samples.length === 0 : samples.some(acceptsValue)),
+      );
+      if (column && !columns[role]) {
+        columns[role] = column;
+        candidates = candidates.filter(candidate => candidate !== column);
+      }
+    }
+  }
+  return columns;
+}
