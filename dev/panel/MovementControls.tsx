@@ -1,10 +1,20 @@
+import { findKey } from 'es-toolkit/object/findKey';
+import { useStore } from 'zustand';
 import { rankNextCommutes } from '../../src/domain/advice/commute';
-import type { Pin } from '../../src/domain/records/pin';
+import type { PinField } from '../../src/domain/location/regionPlan';
+import type { Coordinate, Pin } from '../../src/domain/records/pin';
 import { findActiveTrip } from '../../src/domain/trips/tripState';
 import type { Store } from '../../src/store/store';
 import type { BrowserPhone } from '../phone/browserPhone';
+import { SAMPLE_PINS } from '../sampleTrips';
+import { Select } from './controls';
 
-type PinField = 'originPin' | 'destPin';
+const POSITIONS: Record<string, Coordinate | null> = {
+  'At home': SAMPLE_PINS.originPin,
+  'At work': SAMPLE_PINS.destPin,
+  'No fix': null,
+  Impossible: { lat: 91, lng: 0 },
+};
 
 /** The pin of the active trip, or else of the soonest commute that has one. */
 function findCurrentPin(store: Store, field: PinField): Pin | undefined {
@@ -23,6 +33,12 @@ function findCurrentPin(store: Store, field: PinField): Pin | undefined {
 }
 
 export function MovementControls({ phone }: { phone: BrowserPhone }) {
+  const position = useStore(phone.location.state, state => state.position);
+  const positionName = findKey(
+    POSITIONS,
+    other => other?.lat === position?.lat,
+  );
+
   async function crossPin(
     field: PinField,
     transition: 'enter' | 'exit',
@@ -39,6 +55,14 @@ export function MovementControls({ phone }: { phone: BrowserPhone }) {
   return (
     <fieldset>
       <legend>Movement</legend>
+      <Select
+        label="Device position"
+        options={Object.keys(POSITIONS).map(name => [name, name] as const)}
+        value={positionName ?? ''}
+        onChange={name =>
+          phone.location.state.setState({ position: POSITIONS[name] ?? null })
+        }
+      />
       <div className="button-row">
         <button onClick={() => crossPin('originPin', 'exit')}>
           Exit origin
@@ -47,6 +71,11 @@ export function MovementControls({ phone }: { phone: BrowserPhone }) {
           Enter destination
         </button>
       </div>
+      <p className="hint">
+        Turn on detection in the app first. An exit prompts from 3 h before a
+        commute until 1 h after its target. A crossing repeated within 10 min is
+        ignored, so move the clock between tries.
+      </p>
     </fieldset>
   );
 }

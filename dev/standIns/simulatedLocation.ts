@@ -11,7 +11,8 @@ interface LocationState {
   permission: LocationPermission;
   /** False stands for a user who declines every further prompt. */
   grantsRequests: boolean;
-  position: Coordinate;
+  /** Null stands for a phone that gets no fix. */
+  position: Coordinate | null;
 }
 
 export function createSimulatedLocation() {
@@ -38,6 +39,9 @@ export function createSimulatedLocation() {
       const { permission, position } = state.getState();
       if (permission !== 'whenInUse' && permission !== 'always') {
         throw new Error(`Location permission is ${permission}`);
+      }
+      if (!position) {
+        throw new Error('Position request timed out');
       }
       return position;
     },

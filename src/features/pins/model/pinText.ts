@@ -1,0 +1,42 @@
+import type { PinFields } from '../../../domain/records/destination';
+import type { EditorState, PlacementError } from './editorState';
+import { getPin, PIN_ROLES, ROLE_LABELS } from './pinDraft';
+
+export const ERROR_TEXTS: Record<
+  PlacementError,
+  { title: string; message: string }
+> = {
+  permissionDenied: {
+    title: 'Location is off for Leeway',
+    message: 'Allow it in your phone’s settings to use your position.',
+  },
+  positionUnavailable: {
+    title: 'Could not find your position',
+    message: 'Check that location is on, then try again near a window.',
+  },
+  invalidCoordinate: {
+    title: 'That position is not on the map',
+    message: 'Your pins have not changed. Try again.',
+  },
+};
+
+export function getMapHint({ pins, selectedRole }: EditorState): string {
+  return getPin(pins, selectedRole)
+    ? 'Hold and drag a pin to move it'
+    : `Hold the map to place the ${selectedRole}`;
+}
+
+export function getPrivacyNote(hasRouting: boolean): string {
+  return hasRouting
+    ? 'For a travel time, both pins go to your phone’s own map routing service. They never go to us.'
+    : 'This phone has no routing service, so your pins are shared with nobody and give no map estimate.';
+}
+
+/** Spoken by the screen reader, which cannot see the map change. */
+export function describePins(pins: PinFields): string {
+  const placements = PIN_ROLES.map(
+    role =>
+      `${ROLE_LABELS[role]} ${getPin(pins, role) ? 'placed' : 'not placed'}.`,
+  );
+  return `${placements.join(' ')} Radius ${pins.geofenceRadiusM} metres.`;
+}

@@ -1,0 +1,110 @@
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { StyleSheet } from 'react-native';
+import { RowCard } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { SwitchRow } from '../../../components/rows/SwitchRow';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { SPACING } from '../../../theme/tokens';
+
+interface DetectionSectionViewProps {
+  isOn: boolean;
+  offReason: 'noPins' | 'noPermission' | null;
+  hasRegistrationError: boolean;
+  areNotificationsDenied: boolean;
+  maxRegionCount: number;
+  /** The destinations that exceed `maxRegionCount`. */
+  omittedNames: string[];
+  onChange(isOn: boolean): void;
+  onClearOffReason(): void;
+  onOpenDestinations(): void;
+  onOpenLocationSettings(): void;
+  onOpenNotificationSettings(): void;
+}
+
+export function DetectionSectionView({
+  isOn,
+  offReason,
+  hasRegistrationError,
+  areNotificationsDenied,
+  maxRegionCount,
+  omittedNames,
+  onChange,
+  onClearOffReason,
+  onOpenDestinations,
+  onOpenLocationSettings,
+  onOpenNotificationSettings,
+}: DetectionSectionViewProps) {
+  const clearAction = { label: 'Not now', onPress: onClearOffReason };
+  return (
+    <Section title="Detection">
+      <RowCard>
+        <SwitchRow
+          icon={faLocationDot}
+          title="Arrival detection"
+          description="Asks when you leave or reach a pin"
+          value={isOn}
+          onChange={onChange}
+        />
+        <Text variant="note" color="textSecondary" style={styles.explanation}>
+          Uses your location, even with Leeway closed, so it needs the “Always”
+          permission. Your route is never tracked, and no trip is recorded until
+          you save it.
+        </Text>
+      </RowCard>
+      {offReason === 'noPins' && (
+        <Notice
+          tone="danger"
+          title="Detection needs a pin"
+          message="Edit a destination and place its pins, then turn this on."
+          actions={[
+            { label: 'Choose a destination', onPress: onOpenDestinations },
+            clearAction,
+          ]}
+        />
+      )}
+      {offReason === 'noPermission' && (
+        <Notice
+          tone="danger"
+          title="Detection needs “Always” location"
+          message="In your phone’s settings, allow Leeway precise location all the time, then turn this on. Everything else works without it."
+          actions={[
+            { label: 'Location settings', onPress: onOpenLocationSettings },
+            clearAction,
+          ]}
+        />
+      )}
+      {isOn && hasRegistrationError && (
+        <Notice
+          tone="warning"
+          title="Your pins are not being watched"
+          message="Check that location is switched on for this phone. Leeway tries again each time you open it."
+        />
+      )}
+      {isOn && areNotificationsDenied && (
+        <Notice
+          tone="warning"
+          title="Questions appear on Today only"
+          message="Allow notifications to be asked as you leave and arrive."
+          actions={[
+            {
+              label: 'Allow notifications',
+              onPress: onOpenNotificationSettings,
+            },
+          ]}
+        />
+      )}
+      {omittedNames.length > 0 && (
+        <Notice
+          tone="info"
+          title={`This phone can watch ${maxRegionCount} places`}
+          message={`Your soonest commutes come first. Not watched for now: ${omittedNames.join(', ')}.`}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { paddingVertical: SPACING.sm },
+});
