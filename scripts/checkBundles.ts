@@ -1,57 +1,11 @@
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
+import licenses from '../src/features/settings/about/licenses.json';
+import { listPackageLicenses } from './bundle/licenses';
+import { ENTRY_FILE, inspectReleaseBundle } from './bundle/releaseBundle';
 import { checkCondition } from './native/shared/assertions';
 import { runChecks } from './native/shared/checkRunner';
-import { PROJECT_ROOT, resolveProjectPath } from './native/shared/projectFiles';
 
-const ENTRY_FILE = 'index.js';
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test'];
-const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
-
-function runCommand(command: string, args: string[]): void {
-  execFileSync(command, args, {
-    cwd: PROJECT_ROOT,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-}
-
-function buildBundle(platform: string, bundlePath: string): void {
-  runCommand(process.execPath, [
-    resolveProjectPath('node_modules/react-native/cli.js'),
-    'bundle',
-    `--platform=${platform}`,
-    `--entry-file=${ENTRY_FILE}`,
-    '--dev=false',
-    // Release builds leave minification to Hermes.
-    '--minify=false',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-    `--assets-dest=${path.dirname(bundlePath)}`,
-  ]);
-}
-
-function compileBundle(bundlePath: string, bytecodePath: string): void {
-  const hermescPath = resolveProjectPath(
-    `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`,
-  );
-  const options = ['-O', '-w', '-emit-binary', '-output-source-map'];
-  runCommand(hermescPath, [...options, '-out', bytecodePath, bundlePath]);
-}
-
-function listSourcePaths(sourceMapPath: string): string[] {
-  const { sources }: { sources: string[] } = JSON.parse(
-    readFileSync(sourceMapPath, 'utf8'),
-  );
-  return sources.map(source =>
-    path.relative(PROJECT_ROOT, resolveProjectPath(source)),
-  );
-}
 
 function isDevelopmentFile(sourcePath: string): boolean {
   return DEVELOPMENT_DIRECTORIES.some(directory =>
@@ -59,33 +13,26 @@ function isDevelopmentFile(sourcePath: string): boolean {
   );
 }
 
-function formatFileSize(filePath: string): string {
-  return `${(statSync(filePath).size / 1e6).toFixed(2)} MB`;
-}
-
 function checkBundle(platform: 'android' | 'ios'): string[] {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'leeway-bundle-'));
-  const bundlePath = path.join(outputDirectory, `${platform}.js`);
-  const bytecodePath = path.join(outputDirectory, `${platform}.hbc`);
-  try {
-    buildBundle(platform, bundlePath);
-    compileBundle(bundlePath, bytecodePath);
-    const sourcePaths = listSourcePaths(`${bundlePath}.map`);
-    console.log(
-      `${platform}: ${formatFileSize(bytecodePath)} of bytecode from ${sourcePaths.length} modules`,
-    );
-    return [
-      ...checkCondition(
-        sourcePaths.includes(ENTRY_FILE),
-        `The source map does not list ${ENTRY_FILE}.`,
+  const { sourcePaths, bytecodeBytes } = inspectReleaseBundle(platform);
+  console.log(
+    `${platform}: ${(bytecodeBytes / 1e6).toFixed(2)} MB of bytecode from ${sourcePaths.length} modules`,
+  );
+  return [
+    ...checkCondition(
+      sourcePaths.includes(ENTRY_FILE),
+      `The source map does not list ${ENTRY_FILE}.`,
+    ),
+    ...sourcePaths
+      .filter(isDevelopmentFile)
+      .map(sourcePath => `The bundle includes ${sourcePath}.`),
+    ...listPackageLicenses(sourcePaths)
+      .filter(({ name }) => !licenses.some(license => license.name === name))
+      .map(
+        ({ name }) =>
+          `About lacks the license of ${name}: run "npm run licenses".`,
       ),
-      ...sourcePaths
-        .filter(isDevelopmentFile)
-        .map(sourcePath => `The bundle includes ${sourcePath}.`),
-    ];
-  } finally {
-    rmSync(outputDirectory, { recursive: true, force: true });
-  }
+  ];
 }
 
 runChecks({

@@ -4,6 +4,7 @@ import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { DividedList } from '../../../components/DividedList';
+import { Logo } from '../../../components/Logo';
 import { RowLayout } from '../../../components/rows/RowLayout';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../theme/tokens';
@@ -11,6 +12,7 @@ import { SPACING } from '../../../theme/tokens';
 export function WelcomeHeadline() {
   return (
     <View style={styles.headline}>
+      <Logo size={72} />
       <Text variant="headline" color="onFill" align="center">
         Know when to leave
       </Text>
@@ -43,6 +45,6 @@ export function WelcomeSteps({
 }
 
 const styles = StyleSheet.create({
-  headline: { gap: SPACING.s },
+  headline: { alignItems: 'center', gap: SPACING.s },
   button: { marginVertical: SPACING.sm },
 });
