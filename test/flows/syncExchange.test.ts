@@ -192,6 +192,29 @@ describe('an interrupted full upload', () => {
   });
 });
 
+describe('an interrupted pull', () => {
+  let phone;
+  beforeEach(async () => {
+    await openOnlinePhone(longHistory);
+    phone = await openOfflinePhone();
+    const pullSpy = jest
+      .spyOn(phone.services.syncStore, 'pull')
+      .mockResolvedValueOnce(cloud.readPage(null, DEFAULT_ACCOUNT_ID))
+      .mockRejectedValue(new SyncError('offline'));
+    await setConditions(phone, { isOffline: false });
+    pullSpy.mockRestore();
+  });
+
+  it('is marked as incomplete', () => {
+    expect(phone.getState().local.sync.isPullIncomplete).toBe(true);
+  });
+
+  it('is completed after a restart', async () => {
+    await phone.restartApp();
+    expect(await phone.listTrips()).toEqual(longHistory);
+  });
+});
+
 it('a store that has lost its records gets all of them again', async () => {
   const phone = await openOnlinePhone();
   cloud.clearRecords();

@@ -5,6 +5,8 @@ export const syncStateSchema = z.object({
   /** The outbox records changes only while this is set. */
   accountId: z.string().nullable().default(null),
   cursor: z.string().nullable().default(null),
+  /** True between pages, when a trip can precede its destination's edit. */
+  isPullIncomplete: z.boolean().default(false),
   /** True while records exist that neither the outbox nor the store has. */
   needsFullUpload: z.boolean().default(true),
   /** Where the full upload resumes. Invalid while `cursor` is null. */

@@ -1,6 +1,7 @@
 import { formatCount } from '../../domain/formatCount';
 import { SyncError } from '../../domain/sync/syncError';
 import { decodeRecords } from '../../domain/sync/syncRecord';
+import type { SyncPage } from '../../services/syncStore';
 import { logActivity } from '../actions/activityLog';
 import type { Transaction } from '../transaction';
 import { mergeRecords } from './mergeRecords';
@@ -22,13 +23,16 @@ function logSkippedRecords(
 function advanceCursor(
   transaction: Transaction,
   since: string | null,
-  cursor: string,
+  { cursor, hasMore }: SyncPage,
 ): void {
+  const sync = transaction.getLocal('sync');
   // Recovery clears the cursor to pull lost records again, and that must stand.
-  if (transaction.getLocal('sync').cursor !== since || cursor === since) {
+  if (sync.cursor !== since) {
     return;
   }
-  transaction.patchLocal('sync', { cursor });
+  if (cursor !== since || hasMore !== sync.isPullIncomplete) {
+    transaction.patchLocal('sync', { cursor, isPullIncomplete: hasMore });
+  }
   if (since === null) {
     transaction.patchLocal('sync', { lastUploadedPageId: null });
   }
@@ -39,7 +43,7 @@ export async function pullPage({
   store,
   syncStore,
   accountId,
-}: SyncContext): Promise<{ hasMore: boolean }> {
+}: SyncContext): Promise<void> {
   const since = getSyncState(store).cursor;
   const page = await syncStore.pull(since, accountId);
   const records = decodeRecords(page.records);
@@ -53,14 +57,12 @@ export async function pullPage({
     if (skippedCount > 0) {
       logSkippedRecords(transaction, skippedCount, store.services.appVersion);
     }
-    advanceCursor(transaction, since, page.cursor);
+    advanceCursor(transaction, since, page);
   });
-  return { hasMore: page.hasMore };
 }
 
 export async function pullChanges(context: SyncContext): Promise<void> {
-  let hasMore = true;
-  while (hasMore) {
-    ({ hasMore } = await pullPage(context));
-  }
+  do {
+    await pullPage(context);
+  } while (getSyncState(context.store).isPullIncomplete);
 }
