@@ -47,6 +47,7 @@ export function RemindersSectionView({
   onOpenExactAlarmSettings,
 }: RemindersSectionViewProps) {
   const hasReminders = isOn && destinationCount > 0;
+  const showsExactAlarms = isOn && permission !== 'denied';
   return (
     <Section title="Notifications">
       <RowCard>
@@ -57,7 +58,7 @@ export function RemindersSectionView({
           value={isOn}
           onChange={onToggle}
         />
-        {isOn && exactAlarmPermission === 'granted' && (
+        {showsExactAlarms && exactAlarmPermission === 'granted' && (
           <RowLayout
             icon={faClock}
             title="Exact alarms allowed"
@@ -87,10 +88,10 @@ export function RemindersSectionView({
           ]}
         />
       )}
-      {isOn && permission !== 'denied' && exactAlarmPermission === 'denied' && (
+      {showsExactAlarms && exactAlarmPermission === 'denied' && (
         <Notice
           tone="warning"
-          title="Reminders may be late"
+          title="Reminders may come late"
           message="Without exact alarms, Android can deliver a reminder up to an hour late."
           actions={[
             { label: 'Allow exact alarms', onPress: onOpenExactAlarmSettings },

@@ -17,8 +17,8 @@ export function WidgetSectionView({
   onToggle,
 }: WidgetSectionViewProps) {
   const description = followsNextCommute
-    ? 'The widget shows whichever destination is due next'
-    : `The widget always shows ${defaultDestinationName ?? 'your default destination'}`;
+    ? 'Shows whichever is due next'
+    : `Always shows ${defaultDestinationName ?? 'your default destination'}`;
   return (
     <Section title="Widget">
       <RowCard>
