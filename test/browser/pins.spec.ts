@@ -35,10 +35,11 @@ async function dragElement(app, locator, offset) {
 /** The two positions are 10.2 km apart, which the stand-in drives in 25 min. */
 async function placeBothPinsByPosition(app) {
   await app.pressButton('Use my position');
-  await expect(getRoleOption(app, 'Destination')).toBeChecked();
+  await expect(getRoleOption(app, 'Origin: Placed')).toBeVisible();
+  await getRoleOption(app, 'Destination').click();
   await app.selectPanelOption('Device position', 'At work');
   await app.pressButton('Use my position');
-  await expect(getRoleOption(app, 'Destination: Office')).toBeVisible();
+  await expect(getRoleOption(app, 'Destination: Placed')).toBeVisible();
 }
 
 test.beforeEach(({ app }) => app.openApp('08:00'));
@@ -108,7 +109,8 @@ test('Done returns the label, the radius and a removal to the form', async ({
   await expect(app.getField('Name')).toHaveValue('Office');
   await app.pressButton('Pins');
 
-  await expect(getRoleOption(app, 'Origin: Flat')).toBeVisible();
+  await getRoleOption(app, 'Origin').click();
+  await expect(app.getField('Origin label')).toHaveValue('Flat');
   await expect(getRoleOption(app, 'Destination: Not placed')).toBeVisible();
   await app.expectText('200 m');
 });

@@ -1,9 +1,11 @@
+import { truncate } from 'es-toolkit/compat';
 import type { MapMarker } from '../../../../src/services/pinMap';
 import type { Point } from './camera';
 import { useDragGesture } from './useDragGesture';
 
 /** A teardrop whose tip is at the origin. */
 const PIN_PATH = 'M0 0C-4-9-14-15-14-26a14 14 0 0 1 28 0C14-15 4-9 0 0Z';
+const MAX_LABEL_LENGTH = 16;
 
 interface DrawnMarkerProps {
   marker: MapMarker;
@@ -31,7 +33,7 @@ export function DrawnMarker({
         strokeWidth={1.5}
       />
       <text aria-hidden y={Math.min(radiusPx, 14) + 15}>
-        {label}
+        {truncate(label, { length: MAX_LABEL_LENGTH, omission: '…' })}
       </text>
       <g
         role="img"

@@ -8,8 +8,7 @@ import type { PinRole } from '../../../services/pinMap';
 import { createStyles } from '../../../theme/createStyles';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { getPin, PIN_ROLES, ROLE_LABELS } from '../model/pinDraft';
-
-const ICON_COLORS = { origin: 'success', destination: 'accent' } as const;
+import { ROLE_COLORS } from '../model/roleColors';
 
 interface RoleSelectorProps {
   pins: PinFields;
@@ -27,7 +26,7 @@ export function RoleSelector({
     <View role="radiogroup" aria-label="Pin to edit" style={styles.group}>
       {PIN_ROLES.map(role => {
         const pin = getPin(pins, role);
-        const status = pin ? pin.label.trim() || 'Placed' : 'Not placed';
+        const status = pin ? 'Placed' : 'Not placed';
         return (
           <Touchable
             key={role}
@@ -39,7 +38,7 @@ export function RoleSelector({
           >
             <Icon
               icon={faLocationDot}
-              color={pin ? ICON_COLORS[role] : 'textSecondary'}
+              color={pin ? ROLE_COLORS[role] : 'textSecondary'}
             />
             <View style={styles.texts}>
               <Text variant="label">{ROLE_LABELS[role]}</Text>

@@ -31,6 +31,13 @@ function findMissingRole(pins: PinFields): PinRole | undefined {
   return PIN_ROLES.find(role => !getPin(pins, role));
 }
 
+/** A long-press places a missing pin before it moves the selected one. */
+export function getLongPressRole({ pins, selectedRole }: EditorState): PinRole {
+  return getPin(pins, selectedRole)
+    ? (findMissingRole(pins) ?? selectedRole)
+    : selectedRole;
+}
+
 export function createEditorState({
   destinationName,
   pins,
@@ -55,9 +62,7 @@ function applyPlacement(
     return { ...state, locatingRole, error: 'invalidCoordinate' };
   }
   const pins = placePin(state.pins, role, coordinate, state.destinationName);
-  const isNewPin = getPin(state.pins, role) === null;
-  const selectedRole = isNewPin ? (findMissingRole(pins) ?? role) : role;
-  return { ...state, pins, selectedRole, locatingRole, error: null };
+  return { ...state, pins, selectedRole: role, locatingRole, error: null };
 }
 
 export function reduceEditorState(

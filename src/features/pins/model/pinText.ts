@@ -1,5 +1,9 @@
 import type { PinFields } from '../../../domain/records/destination';
-import type { EditorState, PlacementError } from './editorState';
+import {
+  getLongPressRole,
+  type EditorState,
+  type PlacementError,
+} from './editorState';
 import { getPin, PIN_ROLES, ROLE_LABELS } from './pinDraft';
 
 export const ERROR_TEXTS: Record<
@@ -20,16 +24,17 @@ export const ERROR_TEXTS: Record<
   },
 };
 
-export function getMapHint({ pins, selectedRole }: EditorState): string {
-  return getPin(pins, selectedRole)
+export function getMapHint(state: EditorState): string {
+  const role = getLongPressRole(state);
+  return getPin(state.pins, role)
     ? 'Hold and drag a pin to move it'
-    : `Hold the map to place the ${selectedRole}`;
+    : `Touch and hold to place the ${role}`;
 }
 
 export function getPrivacyNote(hasRouting: boolean): string {
   return hasRouting
-    ? 'For a travel time, both pins go to your phone’s own map routing service. They never go to us.'
-    : 'This phone has no routing service, so your pins are shared with nobody and give no map estimate.';
+    ? 'For a travel time, both pins are sent to your phone maker’s routing service, never to us.'
+    : 'Your pins are shared with nobody: they stay on this phone and in your own backup. With no routing service here, they are used for detection only.';
 }
 
 /** Spoken by the screen reader, which cannot see the map change. */

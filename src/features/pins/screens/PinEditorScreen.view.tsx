@@ -10,6 +10,7 @@ import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { PinFields } from '../../../domain/records/destination';
 import type { Coordinate } from '../../../domain/records/pin';
 import type { MapMarker, PinMapProps, PinRole } from '../../../services/pinMap';
+import { resolveColor } from '../../../theme/colorRole';
 import type { Palette } from '../../../theme/palette';
 import { useTheme } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
@@ -19,6 +20,7 @@ import {
 } from '../components/PinControls.view';
 import { RadiusStepper } from '../components/RadiusStepper.view';
 import { RoleSelector } from '../components/RoleSelector.view';
+import { getLongPressRole } from '../model/editorState';
 import {
   getDisplayLabel,
   getPin,
@@ -26,6 +28,7 @@ import {
   PIN_ROLES,
 } from '../model/pinDraft';
 import { describePins, getMapHint, getPrivacyNote } from '../model/pinText';
+import { ROLE_COLORS } from '../model/roleColors';
 import { useStyles } from './PinEditorScreen.styles';
 
 interface PinEditorScreenViewProps extends PinControlsProps {
@@ -41,7 +44,7 @@ interface PinEditorScreenViewProps extends PinControlsProps {
 function listMarkers(pins: PinFields, colors: Palette): MapMarker[] {
   return PIN_ROLES.flatMap(role => {
     const pin = getPin(pins, role);
-    const color = role === 'origin' ? colors.successFill : colors.accentFill;
+    const color = resolveColor(colors, ROLE_COLORS[role]);
     return pin
       ? { ...pin, role, label: getDisplayLabel(pin, role), color }
       : [];
@@ -82,7 +85,9 @@ export function PinEditorScreenView({
               markers={listMarkers(pins, colors)}
               radiusM={pins.geofenceRadiusM}
               colorScheme={colorScheme}
-              onLongPress={coordinate => onPlacePin(selectedRole, coordinate)}
+              onLongPress={coordinate =>
+                onPlacePin(getLongPressRole(state), coordinate)
+              }
               onMarkerDragEnd={onPlacePin}
             />
             {!hasLargeText && (

@@ -42,21 +42,24 @@ export function DetectionSectionView({
         <SwitchRow
           icon={faLocationDot}
           title="Arrival detection"
-          description="Asks when you leave or reach a pin"
+          description="Asks as you leave and arrive"
           value={isOn}
           onChange={onChange}
         />
-        <Text variant="note" color="textSecondary" style={styles.explanation}>
-          Uses your location, even with Leeway closed, so it needs the “Always”
-          permission. Your route is never tracked, and no trip is recorded until
-          you save it.
-        </Text>
+        {/* A reason replaces this text, so that it is visible on a small phone. */}
+        {offReason === null && (
+          <Text variant="note" color="textSecondary" style={styles.explanation}>
+            Uses your location, even with Leeway closed, so it needs the
+            “Always” permission. Your route is never tracked, and no trip is
+            recorded until you save it.
+          </Text>
+        )}
       </RowCard>
       {offReason === 'noPins' && (
         <Notice
           tone="danger"
           title="Detection needs a pin"
-          message="Edit a destination and place its pins, then turn this on."
+          message="Edit a destination and place its pins, then turn this on. It also needs “Always” location."
           actions={[
             { label: 'Choose a destination', onPress: onOpenDestinations },
             clearAction,
