@@ -31,6 +31,8 @@ type ColumnRule = [
   acceptsValue: (cell: string) => boolean,
 ];
 
+const MAX_COLUMN_COUNT = 100;
+
 const hasTime = (cell: string) =>
   typeof parseDateTimeCell(cell)?.timeMs === 'number';
 const hasDate = (cell: string) => Boolean(parseDateTimeCell(cell)?.date);
@@ -93,6 +95,7 @@ export function listColumns(headerRow: CsvRow, dataRows: CsvRow[]): Column[] {
   return headerRow.cells
     .map((cell, index) => ({ index, title: cell.trim() }))
     .filter(({ title }) => title !== '')
+    .slice(0, MAX_COLUMN_COUNT)
     .map(({ index, title }) => ({
       index,
       title,
@@ -112,12 +115,15 @@ export function assignColumnRoles(allColumns: Column[]): Columns {
   // A column without samples is matched last, by its title alone.
   for (const allowsBlank of [false, true]) {
     for (const [role, headerPattern, acceptsValue] of COLUMN_RULES) {
+      if (columns[role]) {
+        continue;
+      }
       const column = candidates.find(
         ({ header, samples }) =>
           headerPattern.test(header) &&
           (allowsBlank ? samples.length === 0 : samples.some(acceptsValue)),
       );
-      if (column && !columns[role]) {
+      if (column) {
         columns[role] = column;
         candidates = candidates.filter(candidate => candidate !== column);
       }
