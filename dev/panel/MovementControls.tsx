@@ -72,8 +72,7 @@ export function MovementControls({ phone }: { phone: BrowserPhone }) {
         </button>
       </div>
       <p className="hint">
-        Turn on detection in the app first. An exit prompts from 3 h before a
-        commute until 1 h after its target. A crossing repeated within 10 min is
+        Turn on detection in the app first. A crossing repeated within 10 min is
         ignored, so move the clock between tries.
       </p>
     </fieldset>

@@ -1,14 +1,10 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { DUE_SOON_MS, getDueAt, rankNextCommutes } from '../advice/commute';
-import { getTripDate } from '../advice/countedTrips';
-import { isCommuteDay } from '../advice/schedule';
 import type { RegionCrossing } from '../location/region';
 import type { PinField, PinRegion } from '../location/regionPlan';
 import type { Destination } from '../records/destination';
-import { isClosedTrip } from '../records/trip';
-import { HOUR_MS, MINUTE_MS, type Instant } from '../time/units';
-import { listRecentTrips } from '../trips/tripState';
+import { MINUTE_MS, type Instant } from '../time/units';
 import {
   findCandidateRegion,
   findLatestCandidate,
@@ -22,10 +18,6 @@ import {
 } from './tripMatching';
 
 const DEBOUNCE_MS = 10 * MINUTE_MS;
-/** An exit earlier than this before the leave time has no prompt. */
-const MAX_DEPARTURE_LEAD_MS = 3 * HOUR_MS;
-/** For this long after a trip, another arrival needs a known departure. */
-const REPEAT_ARRIVAL_WINDOW_MS = 12 * HOUR_MS;
 
 type CandidateFields = Pick<
   DetectionCandidate,
@@ -54,7 +46,6 @@ function rankRegionCommutes(
   return rankNextCommutes(regionDigests, at, timeZone);
 }
 
-/** An exit with no commute due is kept without a prompt, for pairing. */
 function detectDeparture(
   context: DetectionContext,
   region: PinRegion,
@@ -65,13 +56,13 @@ function detectDeparture(
     return undefined;
   }
   // An exit just after an arrival is position noise, unless a commute connects.
-  const maxLeadMs = hasRecentCandidate(context, region, 'arrive', at)
-    ? DUE_SOON_MS
-    : MAX_DEPARTURE_LEAD_MS;
+  const isNoise =
+    hasRecentCandidate(context, region, 'arrive', at) &&
+    getDueAt(commute) - at > DUE_SOON_MS;
   return {
     kind: 'depart',
     destinationId: commute.destination.id,
-    state: getDueAt(commute) - at <= maxLeadMs ? 'pending' : 'expired',
+    state: isNoise ? 'expired' : 'pending',
   };
 }
 
@@ -85,24 +76,6 @@ function findRoundTripDeparture(
     findCandidateRegion(context, latest) === region
     ? latest
     : undefined;
-}
-
-/** True on a commute day whose trip has not been recorded. */
-function isArrivalExpected(
-  { digests, timeZone }: DetectionContext,
-  destination: Destination,
-  at: Instant,
-): boolean {
-  const utcOffsetMin = timeZone.getOffsetMinutes(at);
-  const date = getTripDate(destination, { departAt: at, utcOffsetMin });
-  const isRecorded = listRecentTrips(digests)
-    .filter(isClosedTrip)
-    .some(
-      trip =>
-        trip.destinationId === destination.id &&
-        at - trip.arriveAt < REPEAT_ARRIVAL_WINDOW_MS,
-    );
-  return isCommuteDay(destination, date) && !isRecorded;
 }
 
 /** Prefers an open trip, then the latest origin exit, then the schedule. */
@@ -130,9 +103,7 @@ function findArrivalDestination(
   if (startedOption || findRoundTripDeparture(context, region)) {
     return startedOption?.destination;
   }
-  return options.find(({ destination }) =>
-    isArrivalExpected(context, destination, at),
-  )?.destination;
+  return options[0]?.destination;
 }
 
 /** True while an arrival awaits an answer and no other origin has been left. */
