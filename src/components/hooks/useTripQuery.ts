@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useAppState, useStore } from '../../store/storeContext';
 import type { Transaction } from '../../store/transaction';
@@ -9,10 +10,12 @@ export type TripQuery<Result> = (
 
 /**
  * Runs the memoized `query`, and again when it or any stored trip changes.
+ * A covered screen defers it, so that a tap elsewhere does not pay for it.
  * `result` keeps its last value during a reload and after a failure.
  */
 export function useTripQuery<Result>(query: TripQuery<Result>) {
   const store = useStore();
+  const isFocused = useIsFocused();
   const tripRevision = useAppState(state => state.tripRevision);
   const [retryCount, setRetryCount] = useState(0);
   const [result, setResult] = useState<Result>();
@@ -20,6 +23,9 @@ export function useTripQuery<Result>(query: TripQuery<Result>) {
   const resultRef = useRef(result);
 
   useEffect(() => {
+    if (!isFocused) {
+      return;
+    }
     let isCurrent = true;
     store
       .transact(transaction => query(transaction, resultRef.current))
@@ -41,7 +47,7 @@ export function useTripQuery<Result>(query: TripQuery<Result>) {
     return () => {
       isCurrent = false;
     };
-  }, [store, query, tripRevision, retryCount]);
+  }, [store, query, isFocused, tripRevision, retryCount]);
 
   function retryQuery(): void {
     setHasError(false);

@@ -9,7 +9,8 @@ const MAX_COLUMN_PERCENT = 20;
 const MAX_BAR_PERCENT = 9;
 const BAR_TO_COLUMN_RATIO = 0.68;
 const MIN_BAR_HEIGHT = 2;
-const MARKER_STROKE_WIDTH = 2;
+const MUTED_BAR_OPACITY = 0.5;
+const MARKER_STROKE_WIDTH = 1.5;
 const LEGEND_LINE_WIDTH = 18;
 /** Digits that fit across the narrowest screen at the default text size. */
 const MAX_VALUE_DIGIT_COUNT = 30;
@@ -22,7 +23,7 @@ function MarkerLine({ y }: { y: number }) {
       x2="100%"
       y1={y}
       y2={y}
-      stroke={colors.tones.warning.foreground}
+      stroke={colors.text}
       strokeWidth={MARKER_STROKE_WIDTH}
       strokeDasharray="4 3"
     />
@@ -49,6 +50,8 @@ export function BarChartView({
     MAX_BAR_PERCENT,
     columnPercent * BAR_TO_COLUMN_RATIO,
   );
+  const isHighlighted = (minutes: number) =>
+    marker ? minutes > marker.minutes : minutes === maxBarMinutes;
   const digitCount = bars.length * String(maxBarMinutes).length;
   const showsValues = digitCount * textScale <= MAX_VALUE_DIGIT_COUNT;
   return (
@@ -65,7 +68,8 @@ export function BarChartView({
             width={`${barPercent}%`}
             height={toHeight(minutes)}
             rx={RADIUS.xs}
-            fill={colors.accentFill}
+            fill={colors.accent}
+            fillOpacity={isHighlighted(minutes) ? 1 : MUTED_BAR_OPACITY}
           />
         ))}
         {marker && <MarkerLine y={height - toHeight(marker.minutes)} />}

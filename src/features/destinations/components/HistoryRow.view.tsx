@@ -23,8 +23,8 @@ export function HistoryRowView({ row, onPress }: HistoryRowViewProps) {
       onPress={onPress}
       style={[cardStyles.card, styles.row]}
     >
-      <View style={styles.details}>
-        <View style={styles.heading}>
+      <View style={styles.header}>
+        <View style={styles.summary}>
           <View style={styles.times}>
             <Text variant="label">{row.dateText}</Text>
             <Text variant="note" color="textSecondary">
@@ -40,27 +40,27 @@ export function HistoryRowView({ row, onPress }: HistoryRowViewProps) {
             </Text>
           )}
         </View>
-        {row.note !== '' && (
-          <Text variant="note" color="textLabel">
-            {row.note}
-          </Text>
-        )}
-        <BadgeListView badges={row.badges} />
+        <Icon icon={faChevronRight} size={14} />
       </View>
-      <Icon icon={faChevronRight} size={14} />
+      {row.note !== '' && (
+        <Text variant="note" color="textLabel">
+          {row.note}
+        </Text>
+      )}
+      <BadgeListView badges={row.badges} />
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ hasLargeText }) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    gap: 6,
     marginBottom: SPACING.s,
     paddingVertical: SPACING.sm,
   },
-  details: { flex: 1, gap: SPACING.xs },
-  heading: {
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  summary: {
+    flex: 1,
     flexDirection: hasLargeText ? 'column' : 'row',
     alignItems: hasLargeText ? 'stretch' : 'center',
     justifyContent: 'space-between',

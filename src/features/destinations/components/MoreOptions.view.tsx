@@ -79,12 +79,14 @@ export function MoreOptionsView({
               hint="Time to park, change or get a coffee."
             />
           </FieldGroupView>
-          <FieldGroupView
-            title="Targets by weekday"
-            description="For days that start earlier or later."
-          >
-            <WeekdayTargetsView form={form} timeSettings={timeSettings} />
-          </FieldGroupView>
+          {values.weekdays.length > 0 && (
+            <FieldGroupView
+              title="Targets by weekday"
+              description="For days that start earlier or later."
+            >
+              <WeekdayTargetsView form={form} timeSettings={timeSettings} />
+            </FieldGroupView>
+          )}
           {hasRouteEstimator && (
             <FieldGroupView
               title="Way of travel"

@@ -57,7 +57,7 @@ function describeNextCommute(
     return {
       caption: `Be there ${formatDatePhrase(commute.date, today)} by`,
       timeText: targetText,
-      detail: `${formatCount(missingCount, 'more trip')} until your first leave time`,
+      detail: `A leave time needs ${formatCount(missingCount, 'more trip')}`,
     };
   }
   return {

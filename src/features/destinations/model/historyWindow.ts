@@ -16,8 +16,11 @@ export async function readHistoryWindow(
   previous: HistoryWindow | undefined,
 ): Promise<HistoryWindow> {
   const { tripRevision } = transaction.state;
-  const loadedTrips =
-    previous?.tripRevision === tripRevision ? previous.trips : [];
+  const isCurrent = previous?.tripRevision === tripRevision;
+  if (isCurrent && (!previous.hasMore || previous.trips.length >= limit)) {
+    return previous;
+  }
+  const loadedTrips = isCurrent ? previous.trips : [];
   const olderTrips = await transaction.readHistory({
     destinationId,
     after: loadedTrips.at(-1),

@@ -14,6 +14,7 @@ import {
 import { updateDestination } from '../../../store/actions/destinationActions';
 import { getStartOfToday } from '../../../store/actions/scheduleActions';
 import { useAppState, useToday } from '../../../store/storeContext';
+import { PreserveListLayout } from '../components/PreserveListLayout';
 import { useTripHistory } from '../hooks/useTripHistory';
 import { FRESH_START_DIALOG } from '../model/destinationDialogs';
 import { createDetailModel } from '../model/detailModel';
@@ -93,6 +94,8 @@ export function DestinationDetailScreen({
   }, [isDeleted, navigation, showToast]);
 
   return digest ? (
-    <DestinationDetail key={destinationId} digest={digest} />
+    <PreserveListLayout>
+      <DestinationDetail key={destinationId} digest={digest} />
+    </PreserveListLayout>
   ) : null;
 }

@@ -40,6 +40,9 @@ export interface DestinationDetailScreenViewProps extends Omit<
   onBack(): void;
 }
 
+/** Anchoring the first row would push a newly added trip above the viewport. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
 const getTripKey = (trip: Trip) => trip.id;
 
 export function DestinationDetailScreenView({
@@ -90,6 +93,7 @@ export function DestinationDetailScreenView({
             onPress={() => onOpenTrip(trip.id)}
           />
         )}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         onEndReached={onLoadNextPage}
         onEndReachedThreshold={1}
         contentContainerStyle={styles.content}

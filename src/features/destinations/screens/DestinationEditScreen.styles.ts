@@ -9,5 +9,5 @@ export const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.line,
   },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.s },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.s },
 }));

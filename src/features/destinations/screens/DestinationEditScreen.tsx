@@ -3,8 +3,8 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useReminderPermissions } from '../../../components/hooks/useReminderPermissions';
 import type { PinFields } from '../../../domain/records/destination';
-import { requestReminderPermissions } from '../../../store/notifications/notificationPermission';
 import { useAppState, useStore } from '../../../store/storeContext';
 import {
   useDestinationEditor,
@@ -25,7 +25,8 @@ export function DestinationEditScreen({
   route: { params },
 }: StaticScreenProps<DestinationEditorParams & { editedPins?: PinFields }>) {
   const navigation = useNavigation();
-  const store = useStore();
+  const { routeEstimator } = useStore().services;
+  const requestPermissions = useReminderPermissions();
   const timeSettings = useAppState(state => state.timeSettings);
   const currentMinute = useAppState(state => state.currentMinute);
   const reminderNotice = useReminderNotice();
@@ -50,9 +51,7 @@ export function DestinationEditScreen({
   function toggleReminder(reminderOn: boolean): void {
     onChange({ reminderOn });
     if (reminderOn) {
-      requestReminderPermissions(store).catch(error =>
-        store.services.logError('requestReminderPermissions', error),
-      );
+      requestPermissions();
     }
   }
 
@@ -67,7 +66,7 @@ export function DestinationEditScreen({
         currentMinute,
         timeSettings,
       )}
-      hasRouteEstimator={store.services.routeEstimator !== null}
+      hasRouteEstimator={routeEstimator !== null}
       hasOtherDestinations={hasOtherDestinations}
       reminderNotice={reminderNotice}
       onEditPins={openPinEditor}

@@ -69,7 +69,7 @@ export function DestinationEditScreenView({
           <View ref={getFieldRef('name')}>
             <TextField
               label="Name"
-              placeholder="Office, school, gym…"
+              placeholder="Office, gym…"
               autoCapitalize="words"
               returnKeyType="done"
               value={values.name}

@@ -18,5 +18,5 @@ export const useStyles = createStyles(({ colors, textScale }) => ({
     backgroundColor: colors.accentTint,
   },
   groupLabel: { paddingHorizontal: SPACING.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.s },
 }));
