@@ -86,6 +86,14 @@ test.describe('the sync status', () => {
     await app.expectNoText('Sync with this account?');
   });
 
+  test('lists a dropped widget request', async ({ app }) => {
+    await app.loadSampleTrips();
+    await app.widget.getByRole('button', { name: 'Leave' }).click();
+    await app.widget.getByRole('button', { name: 'Arrive' }).click();
+    await app.openTab('Settings');
+    await app.expectText(/^Widget Arrive at 08:00 .* was dropped/);
+  });
+
   test('claims only a backup on Android', async ({ app }) => {
     await app.setPanelCheckbox('Android services', true);
     await app.openTab('Settings');

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
-import { SPACING } from '../../../theme/tokens';
 
-const COLLAPSED_ITEM_COUNT = 3;
+const COLLAPSED_ITEM_COUNT = 2;
 
 export interface ActivityItem {
   message: string;
@@ -17,16 +17,16 @@ export function ActivityLogView({ items }: { items: ActivityItem[] }) {
     ? items
     : items.slice(0, COLLAPSED_ITEM_COUNT);
   return (
-    <View style={styles.log}>
+    <Card>
       <Text variant="label" color="textLabel" role="heading" aria-level={3}>
         Recent activity
       </Text>
       {visibleItems.map((item, index) => (
         <View key={index} accessible>
-          <Text variant="note">{item.message}</Text>
           <Text variant="caption" color="textSecondary">
             {item.time}
           </Text>
+          <Text variant="note">{item.message}</Text>
         </View>
       ))}
       {items.length > COLLAPSED_ITEM_COUNT && (
@@ -37,10 +37,6 @@ export function ActivityLogView({ items }: { items: ActivityItem[] }) {
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
-    </View>
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  log: { gap: SPACING.s, paddingVertical: SPACING.sm },
-});

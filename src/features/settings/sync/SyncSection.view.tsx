@@ -52,7 +52,6 @@ export function SyncSectionView({
           icon={PHASE_ICONS[phase]}
           {...getStatusText(phase, lastSyncAt, currentMinute)}
         />
-        {activity.length > 0 && <ActivityLogView items={activity} />}
       </RowCard>
       {(phase === 'otherAccount' || phase === 'erasedByUser') && (
         <Notice
@@ -61,6 +60,7 @@ export function SyncSectionView({
           actions={[{ label: 'Upload and sync', onPress: onApproveUpload }]}
         />
       )}
+      {activity.length > 0 && <ActivityLogView items={activity} />}
     </Section>
   );
 }
