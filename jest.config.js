@@ -13,6 +13,8 @@ const untranspiledPackages = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  // Looking up a global is slow in Jest's sandbox and dominates the simulations.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'Promise'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 120_000,
   transformIgnorePatterns: [

@@ -1,8 +1,11 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
+import { memoize } from 'es-toolkit/function/memoize';
+import QuickLRU from 'quick-lru';
 import { createStore } from 'zustand/vanilla';
+import { getOrCompute } from '../../src/domain/getOrCompute';
 import type { Weekday } from '../../src/domain/time/calendar';
 import type { TimeZone } from '../../src/domain/time/timeZone';
-import type { Instant } from '../../src/domain/time/units';
+import { MINUTE_MS, type Instant } from '../../src/domain/time/units';
 import type { Clock } from '../../src/services/clock';
 
 interface ClockState {
@@ -13,9 +16,19 @@ interface ClockState {
   firstWeekday: Weekday;
 }
 
-export function createIanaTimeZone(id: string): TimeZone {
-  return { id, getOffsetMinutes: instant => tzOffset(id, new Date(instant)) };
-}
+/** Offsets change on quarter hours, and `Intl` is slow enough to cache them. */
+const OFFSET_INTERVAL_MS = 15 * MINUTE_MS;
+
+export const createIanaTimeZone = memoize((id: string): TimeZone => {
+  const offsets = new QuickLRU<number, number>({ maxSize: 4096 });
+  return {
+    id,
+    getOffsetMinutes: instant =>
+      getOrCompute(offsets, Math.floor(instant / OFFSET_INTERVAL_MS), () =>
+        tzOffset(id, new Date(instant)),
+      ),
+  };
+});
 
 export function getHostTimeZoneId(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;

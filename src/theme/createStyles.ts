@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { getOrCompute } from '../domain/getOrCompute';
 import { useTheme, type Theme } from './theme';
 
 /** Returns a hook that builds the style sheet once per theme. */
@@ -8,9 +9,8 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const stylesByTheme = new WeakMap<Theme, Styles>();
   return function useStyles() {
     const theme = useTheme();
-    const styles =
-      stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
-    stylesByTheme.set(theme, styles);
-    return styles;
+    return getOrCompute(stylesByTheme, theme, () =>
+      StyleSheet.create(buildStyles(theme)),
+    );
   };
 }

@@ -1,3 +1,4 @@
+import { getOrCompute } from '../getOrCompute';
 import type { Destination } from '../records/destination';
 import type { DestinationDigest } from '../records/digest';
 import type { ClosedTrip, Trip } from '../records/trip';
@@ -42,14 +43,18 @@ export function getUncountedReason(
   return null;
 }
 
+type TripWindow = Pick<DestinationDigest, 'destination' | 'recentTrips'>;
+
+/** Digests are immutable, and every planner asks for the same ones. */
+const countedTripsByDigest = new WeakMap<TripWindow, readonly ClosedTrip[]>();
+
 /** Newest first. */
-export function listCountedTrips({
-  destination,
-  recentTrips,
-}: Pick<DestinationDigest, 'destination' | 'recentTrips'>): ClosedTrip[] {
-  return recentTrips.filter(
-    (trip): trip is ClosedTrip =>
-      getUncountedReason(destination, trip) === null,
+export function listCountedTrips(digest: TripWindow): readonly ClosedTrip[] {
+  return getOrCompute(countedTripsByDigest, digest, () =>
+    digest.recentTrips.filter(
+      (trip): trip is ClosedTrip =>
+        getUncountedReason(digest.destination, trip) === null,
+    ),
   );
 }
 

@@ -1,3 +1,5 @@
+import QuickLRU from 'quick-lru';
+import { getOrCompute } from '../getOrCompute';
 import { DAY_MS } from './units';
 
 /** A calendar date without a zone, `YYYY-MM-DD`. Sorts as a string. */
@@ -10,19 +12,33 @@ export type LocalTime = string;
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 
+/** Planning converts the same few dates thousands of times. */
+const CACHE_OPTIONS = { maxSize: 256 };
+const epochDaysByDate = new QuickLRU<LocalDate, number>(CACHE_OPTIONS);
+const datesByEpochDay = new QuickLRU<number, LocalDate>(CACHE_OPTIONS);
+
+/** Days since 1970-01-01. */
+export function toEpochDay(date: LocalDate): number {
+  return getOrCompute(epochDaysByDate, date, () => Date.parse(date) / DAY_MS);
+}
+
+export function fromEpochDay(epochDay: number): LocalDate {
+  return getOrCompute(datesByEpochDay, epochDay, () =>
+    new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
+  );
+}
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return new Date(Date.parse(date) + dayCount * DAY_MS)
-    .toISOString()
-    .slice(0, 10);
+  return fromEpochDay(toEpochDay(date) + dayCount);
 }
 
 export function countDays(start: LocalDate, end: LocalDate): number {
-  return (Date.parse(end) - Date.parse(start)) / DAY_MS;
+  return toEpochDay(end) - toEpochDay(start);
 }
 
 export function getWeekday(date: LocalDate): Weekday {
-  const sundayBasedIndex = new Date(date).getUTCDay();
-  return WEEKDAYS[sundayBasedIndex - 1] ?? 7;
+  // Epoch day 4 is a Monday. `at` resolves the negative remainder before it.
+  return WEEKDAYS.at((toEpochDay(date) - 4) % 7) ?? 1;
 }
 
 export function listWeekdaysFrom(firstWeekday: Weekday): Weekday[] {

@@ -1,5 +1,10 @@
-import type { LocalDate, LocalTime } from './calendar';
-import { DAY_MS, MINUTE_MS, type Instant } from './units';
+import {
+  fromEpochDay,
+  toEpochDay,
+  type LocalDate,
+  type LocalTime,
+} from './calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from './units';
 
 /**
  * Offsets come from the host because Hermes caches the zone that `Date` uses.
@@ -27,9 +32,15 @@ export function toLocalDateTime(
   instant: Instant,
   timeZone: TimeZone,
 ): LocalDateTime {
-  const offsetMs = timeZone.getOffsetMinutes(instant) * MINUTE_MS;
-  const isoString = new Date(instant + offsetMs).toISOString();
-  return { date: isoString.slice(0, 10), time: isoString.slice(11, 16) };
+  const wallClockMs = instant + timeZone.getOffsetMinutes(instant) * MINUTE_MS;
+  const epochDay = Math.floor(wallClockMs / DAY_MS);
+  const timeOfDayMs = wallClockMs - epochDay * DAY_MS;
+  const hours = `${Math.floor(timeOfDayMs / HOUR_MS)}`.padStart(2, '0');
+  const minutes = `${Math.floor(timeOfDayMs / MINUTE_MS) % 60}`.padStart(
+    2,
+    '0',
+  );
+  return { date: fromEpochDay(epochDay), time: `${hours}:${minutes}` };
 }
 
 /**
@@ -40,9 +51,15 @@ export function toInstant(
   { date, time }: LocalDateTime,
   timeZone: TimeZone,
 ): Instant {
-  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  const wallClockMs =
+    toEpochDay(date) * DAY_MS +
+    Number(time.slice(0, 2)) * HOUR_MS +
+    Number(time.slice(3)) * MINUTE_MS;
   const offsetBefore = timeZone.getOffsetMinutes(wallClockMs - DAY_MS);
   const offsetAfter = timeZone.getOffsetMinutes(wallClockMs + DAY_MS);
+  if (offsetBefore === offsetAfter) {
+    return wallClockMs - offsetBefore * MINUTE_MS;
+  }
   const validOffset = [offsetBefore, offsetAfter].find(
     offset =>
       timeZone.getOffsetMinutes(wallClockMs - offset * MINUTE_MS) === offset,

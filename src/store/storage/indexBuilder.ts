@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
+import { getOrCompute } from '../../domain/getOrCompute';
 import type { Destination } from '../../domain/records/destination';
 import type { Trip } from '../../domain/records/trip';
 import { selectRecentTrips } from '../../domain/trips/recentTrips';
@@ -20,12 +21,10 @@ export function createIndexBuilder(destinations: Map<string, Destination>) {
   const indexes = new Map<string, PartialIndex>();
 
   function getIndex(destinationId: string): PartialIndex {
-    const index = indexes.get(destinationId) ?? {
+    return getOrCompute(indexes, destinationId, () => ({
       pageIndexes: {},
       candidateTrips: [],
-    };
-    indexes.set(destinationId, index);
-    return index;
+    }));
   }
 
   function addPage(pageId: string, page: Trip[]): void {
