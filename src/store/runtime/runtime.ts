@@ -55,30 +55,22 @@ export function startRuntime(services: Services): Runtime {
     workers.forEach(({ runner }) => runner.runIfStale());
   }
 
-  async function runStep(
-    name: string,
-    step: () => Promise<void> | undefined,
-  ): Promise<void> {
-    try {
-      if (isReady()) {
-        await step();
-      }
-    } catch (error) {
-      services.logError(name, error);
-    }
-  }
-
   async function ingestInput(response?: NotificationResponse): Promise<void> {
     updateTimeSettings(store);
     updateCurrentMinute(store);
     await store.load();
     for (const { reconciler } of workers) {
-      await runStep(`${reconciler.name}.ingest`, () => reconciler.ingest?.());
+      if (isReady()) {
+        await reconciler
+          .ingest?.()
+          .catch(error =>
+            services.logError(`${reconciler.name}.ingest`, error),
+          );
+      }
     }
+    // Also after a failed load, so that the user is told that it was not saved.
     if (response) {
-      await runStep('notifications.respond', () =>
-        applyNotificationResponse(store, response),
-      );
+      await applyNotificationResponse(store, response);
     }
   }
 
