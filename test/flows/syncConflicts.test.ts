@@ -1,4 +1,5 @@
 import { createRecordBuilders, OFFICE_ID } from '../../dev/recordBuilders';
+import { compareNewestFirst } from '../../src/domain/records/trip';
 import {
   findActiveTrip,
   listOpenTrips,
@@ -15,7 +16,7 @@ import {
 } from '../support/syncPhones';
 import { arriveAt, leaveAt } from '../support/tripTaps';
 
-const { buildDestination, buildHistory, buildTrip, parseTime } =
+const { buildDestination, buildHistory, buildOpenTrip, buildTrip, parseTime } =
   createRecordBuilders();
 const trips = buildHistory([30, 35, 40]);
 
@@ -160,3 +161,29 @@ describe('a trip opened on each phone', () => {
     expect(selectByPhone(findActiveTrip)).toEqual([undefined, undefined]);
   });
 });
+
+it('a deletion that has lost to an edit spares trips that are pulled before the edit', async () => {
+  pair.cloud.setState({ pageSize: 1 });
+  await setConditions(first, { isOffline: true });
+  await deleteOffice(first);
+  await leaveAt(second, '08:10');
+  const { trip } = await arriveAt(second, '08:45');
+  await renameOffice(second, 'Studio');
+  await renameOffice(second, 'Depot');
+  await pair.setOffline(false);
+  expect(await listTripsByPhone()).toEqual([[trip], [trip]]);
+});
+
+it.each([0, 1])(
+  'one of two trips with equal departures is active when phone %d records it last',
+  async index => {
+    const openTrips = [buildOpenTrip('07:50'), buildOpenTrip('07:50')].sort(
+      compareNewestFirst,
+    );
+    openTrips[index].updatedAt += 1;
+    await first.putRecords({ trips: [openTrips[0]] });
+    await second.putRecords({ trips: [openTrips[1]] });
+    await pair.waitUntilSynced();
+    expect(findActiveTrip(first.getState().digests)).toEqual(openTrips[0]);
+  },
+);

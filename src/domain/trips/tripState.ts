@@ -45,7 +45,9 @@ export function findActiveTrip(
   }
   const isSuperseded = trips.some(
     trip =>
-      trip.departAt >= openTrip.departAt && trip.updatedAt > openTrip.updatedAt,
+      isClosedTrip(trip) &&
+      trip.departAt >= openTrip.departAt &&
+      trip.updatedAt > openTrip.updatedAt,
   );
   return isSuperseded ? undefined : openTrip;
 }

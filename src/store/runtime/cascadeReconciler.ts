@@ -8,6 +8,10 @@ const CASCADE_BATCH_SIZE = 500;
 
 /** Returns the number of trips tombstoned. */
 async function deleteOrphanedTrips(transaction: Transaction): Promise<number> {
+  // A later page may hold an edit that wins over the deletion.
+  if (transaction.getLocal('sync').isPullIncomplete) {
+    return 0;
+  }
   const destination = transaction.state.deletedDigests.find(
     digest => digest.tripCount > 0 || digest.recentTrips.length > 0,
   )?.destination;
@@ -34,7 +38,10 @@ async function deleteOrphanedTrips(transaction: Transaction): Promise<number> {
 export function createCascadeReconciler(store: Store): Reconciler {
   return {
     name: 'cascade',
-    selectInputs: state => state.deletedDigests,
+    selectInputs: state => [
+      state.local.sync.isPullIncomplete,
+      ...state.deletedDigests,
+    ],
     async reconcile() {
       let deletedCount: number;
       do {
