@@ -162,6 +162,15 @@ describe('another account', () => {
     expect(cloud.listRecords(OTHER_ACCOUNT_ID)).toEqual([]);
   });
 
+  it('receives nothing from records restored by a system backup', async () => {
+    await phone.closeApp();
+    phone.deviceStorage.values.clear();
+    await switchAccount();
+    await phone.openApp();
+    expect(getSyncPhase(phone)).toBe('otherAccount');
+    expect(cloud.listRecords(OTHER_ACCOUNT_ID)).toEqual([]);
+  });
+
   it('receives nothing when it signs in during a push', async () => {
     runBeforeEachPush(
       phone,

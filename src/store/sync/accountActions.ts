@@ -25,6 +25,7 @@ export async function approveAccount(
   accountId: string,
 ): Promise<void> {
   transaction.patchLocal('sync', { accountId, isErasedByUser: false });
+  transaction.patchLocal('settings', { approvedAccountId: accountId });
   await resetSyncProgress(transaction);
 }
 
@@ -33,11 +34,15 @@ export async function approveAccountIfImplied(
   transaction: Transaction,
   accountId: string,
 ): Promise<void> {
-  const approvedAccountId = transaction.getLocal('sync').accountId;
-  if (approvedAccountId === accountId) {
+  if (transaction.getLocal('sync').accountId === accountId) {
     return;
   }
-  if (approvedAccountId === null || !(await hasRecords(transaction))) {
+  const { approvedAccountId } = transaction.getLocal('settings');
+  if (
+    approvedAccountId === null ||
+    approvedAccountId === accountId ||
+    !(await hasRecords(transaction))
+  ) {
     await approveAccount(transaction, accountId);
   }
 }
