@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/fields/TextField';
 import { TimeField } from '../../../components/fields/TimeField';
-import { useScrollToError } from '../../../components/hooks/useScrollToError';
+import { useScrollToError } from '../../../components/fields/useScrollToError';
 import { EditorHeader } from '../../../components/layout/EditorHeader';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
