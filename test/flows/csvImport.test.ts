@@ -3,6 +3,7 @@ import {
   createRecordBuilders,
   OFFICE_ID,
 } from '../../dev/recordBuilders';
+import { createMemoryCloud } from '../../dev/standIns/memorySyncStore';
 import { getEstimate } from '../../src/domain/advice/estimate';
 import { updateDestination } from '../../src/store/actions/destinationActions';
 import { updateTrip } from '../../src/store/actions/tripActions';
@@ -148,6 +149,25 @@ describe('undo', () => {
     await undoLastImport(phone);
     await arriveAt(phone, '08:40');
     expect(getTripCounts(phone)).toEqual({ Commute: 1 });
+  });
+
+  test('keeps a trip that another phone recorded offline', async () => {
+    const cloud = createMemoryCloud();
+    const phone = await openTestPhone({ cloud });
+    await importCsv(phone, buildDailyCsv(3));
+    await phone.setTime('09:00');
+    const otherPhone = await openTestPhone({ cloud });
+    otherPhone.conditions.setState({ isOffline: true });
+    const { id } = otherPhone.getState().digests[0].destination;
+    await leaveAt(otherPhone, '08:10', id);
+    await arriveAt(otherPhone, '08:40');
+
+    await undoLastImport(phone);
+    await phone.waitUntilIdle();
+    otherPhone.conditions.setState({ isOffline: false });
+    await otherPhone.restartApp();
+
+    expect(getTripCounts(otherPhone)).toEqual({ Commute: 1 });
   });
 
   test('keeps an imported trip that the user edited', async () => {

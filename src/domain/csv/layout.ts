@@ -10,7 +10,7 @@ import { EXPORT_TITLES } from './writeTrips';
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_COUNT = 30;
 const EXAMPLE_HINT =
-  'Leeway needs column names such as Date, Start and Stop, above values such as 2026-03-31, 08:10 and 08:45.';
+  'Leeway looks for headings like Date, Start and Stop, above values like 31/03/2026 and 08:10.';
 
 export interface Layout {
   delimiter: string;

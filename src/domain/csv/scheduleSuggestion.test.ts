@@ -15,6 +15,11 @@ test('the target is the median arrival, rounded up to a quarter hour', () => {
   expect(suggestTargetArrival(buildHistory([10, 25, 120]))).toBe('08:45');
 });
 
+test('the later trips of a day do not move the target', () => {
+  const trips = ['08:10', '13:00', '17:30'].map(time => buildTrip(time, 30));
+  expect(suggestTargetArrival(trips)).toBe('08:45');
+});
+
 test('a rare weekday is not active', () => {
   const trips = [
     ...buildWeeklyTrips(2, '08:10', 8),

@@ -1,4 +1,5 @@
 import { countBy } from 'es-toolkit/array/countBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { findNearestTarget } from '../advice/schedule';
 import { getPercentileRank } from '../advice/statistics';
 import { getTripTimeZone } from '../records/trip';
@@ -21,10 +22,16 @@ const LAST_WORKING_WEEKDAY = 5;
 /** Of the busiest weekday's trips. A rarer weekday is an exception. */
 const MIN_WEEKDAY_SHARE = 0.25;
 
-/** The median recent arrival, rounded up. `trips` is oldest first. */
+/**
+ * The median recent arrival, rounded up. Only the first trip of a day counts,
+ * since a log often holds the way back too. `trips` is oldest first.
+ */
 export function suggestTargetArrival(trips: CsvTrip[]): LocalTime {
-  const times = trips
-    .slice(-RECENT_TRIP_COUNT)
+  const firstTrips = uniqBy(
+    trips.slice(-RECENT_TRIP_COUNT),
+    trip => toLocalDateTime(trip.departAt, getTripTimeZone(trip)).date,
+  );
+  const times = firstTrips
     .map(trip => {
       const roundedAt =
         Math.ceil(trip.arriveAt / TARGET_STEP_MS) * TARGET_STEP_MS;

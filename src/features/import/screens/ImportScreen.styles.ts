@@ -5,7 +5,7 @@ export const FOOTER_PADDING = SPACING.sm;
 
 export const useStyles = createStyles(({ colors }) => ({
   sections: { gap: SPACING.l },
-  disabled: { pointerEvents: 'none' },
+  fileActions: { gap: SPACING.sm },
   summary: { gap: SPACING.xs, padding: SPACING.ml },
   badges: {
     flexDirection: 'row',

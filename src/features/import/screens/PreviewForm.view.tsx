@@ -61,72 +61,80 @@ function DestinationSection(props: PreviewFormViewProps) {
   );
 }
 
-function Footer({
-  model: { tripCount },
-  progress,
-  onImport,
-  onChooseFile,
-}: PreviewFormViewProps) {
+function Footer({ model, progress, onImport }: PreviewFormViewProps) {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + FOOTER_PADDING;
-  const action =
-    tripCount > 0
-      ? { label: `Import ${formatCount(tripCount, 'trip')}`, onPress: onImport }
-      : { label: 'Choose another file', onPress: onChooseFile };
   return (
     <View style={[styles.footer, { paddingBottom }]}>
       {progress ? (
         <ProgressBar {...progress} />
       ) : (
-        <Button {...action} variant={tripCount > 0 ? 'primary' : 'secondary'} />
+        <Button
+          label={`Import ${formatCount(model.tripCount, 'trip')}`}
+          onPress={onImport}
+        />
       )}
     </View>
   );
 }
 
-export function PreviewFormView(props: PreviewFormViewProps) {
-  const { fileName, model, unnamedTripCount, onChangeDateOrder } = props;
+function Details(props: PreviewFormViewProps) {
+  const { model, unnamedTripCount, onChangeDateOrder, onChooseFile } = props;
   const styles = useStyles();
-  const { scrollRef, contentRef, getFieldRef } = useScrollToError(props.form, [
+  return (
+    <>
+      {model.tripCount + unnamedTripCount > 0 && (
+        <DestinationSection {...props} />
+      )}
+      {model.skippedRows.length > 0 && (
+        <SkippedRowsView rows={model.skippedRows} />
+      )}
+      {model.latestTripRows.length > 0 && (
+        <Section title="Latest trips">
+          <RowCard>
+            {model.latestTripRows.map((content, index) => (
+              <RowLayout key={index} {...content} />
+            ))}
+          </RowCard>
+        </Section>
+      )}
+      <View style={styles.fileActions}>
+        <Text variant="note" color="textSecondary">
+          {model.columnSummary}
+        </Text>
+        {onChangeDateOrder && (
+          <Button
+            variant="outline"
+            label="Change the date order"
+            onPress={onChangeDateOrder}
+          />
+        )}
+        <Button
+          variant="outline"
+          label="Choose another file"
+          onPress={onChooseFile}
+        />
+      </View>
+    </>
+  );
+}
+
+export function PreviewFormView(props: PreviewFormViewProps) {
+  const { fileName, model, form, progress, onBack } = props;
+  const styles = useStyles();
+  const { scrollRef, contentRef, getFieldRef } = useScrollToError(form, [
     'name',
   ]);
   return (
     <Screen>
-      <ScreenHeader title="Import trips" onBack={props.onBack} />
+      <ScreenHeader title="Import trips" onBack={onBack} />
       <ScrollBody ref={scrollRef}>
-        <View
-          ref={contentRef}
-          style={[styles.sections, props.progress && styles.disabled]}
-        >
+        <View ref={contentRef} style={styles.sections}>
           <ImportSummaryView fileName={fileName} model={model} />
-          {model.tripCount + unnamedTripCount > 0 && (
-            <DestinationSection {...props} fieldsRef={getFieldRef('name')} />
-          )}
-          {model.skippedRows.length > 0 && (
-            <SkippedRowsView rows={model.skippedRows} />
-          )}
-          {model.latestTripRows.length > 0 && (
-            <Section title="Latest trips">
-              <RowCard>
-                {model.latestTripRows.map((content, index) => (
-                  <RowLayout key={index} {...content} />
-                ))}
-              </RowCard>
-            </Section>
-          )}
-          <Text variant="note" color="textSecondary">
-            {model.columnSummary}
-          </Text>
-          {onChangeDateOrder && !props.progress && (
-            <Button
-              variant="outline"
-              label="Change the date order"
-              onPress={onChangeDateOrder}
-            />
-          )}
+          {!progress && <Details {...props} fieldsRef={getFieldRef('name')} />}
         </View>
       </ScrollBody>
-      <Footer {...props} />
+      {model.tripCount > 0 && <Footer {...props} />}
     </Screen>
   );
 }

@@ -6,7 +6,10 @@ import { formatCount } from '../../../domain/formatCount';
 import { useStore } from '../../../store/storeContext';
 import { restoreBackup } from '../../../store/transfer/backup';
 import { pickTextFile } from '../../../store/transfer/pickedFile';
-import { undoImport } from '../../../store/transfer/undoImport';
+import {
+  listRemovableDestinations,
+  undoImport,
+} from '../../../store/transfer/undoImport';
 import { createRestoreDialog, createUndoDialog } from './dataDialogs';
 
 /** The tasks that change this phone's records. */
@@ -26,7 +29,12 @@ export function useFileImport() {
 
     async undoImport(trackProgress: ProgressTracker): Promise<void> {
       const entry = store.getState().local.imports.history.at(-1);
-      if (!entry || !(await showDialog(createUndoDialog(entry)))) {
+      if (!entry) {
+        return;
+      }
+      const removesDestinations =
+        listRemovableDestinations(store, entry.importedAt).length > 0;
+      if (!(await showDialog(createUndoDialog(entry, removesDestinations)))) {
         return;
       }
       const deletedCount = await trackProgress('Removing trips', onProgress =>
