@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
-import { useScrollToError } from '../../../components/hooks/useScrollToError';
+import { useScrollToError } from '../../../components/fields/useScrollToError';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
