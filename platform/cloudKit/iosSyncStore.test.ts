@@ -212,6 +212,28 @@ describe.each([
   });
 });
 
+// The native module deletes the unreadable zone and rejects the whole request.
+describe('an encryption key reset', () => {
+  const resetKeyDuring = methodName =>
+    jest.spyOn(cloudKit, methodName).mockImplementationOnce(async () => {
+      server.deleteZones();
+      throw createNativeError(CK_ERROR.zoneNotFound);
+    });
+
+  it('during a save rejects with cursorExpired', async () => {
+    resetKeyDuring('saveRecords');
+    await expect(pushRecords([buildRecord(1)])).rejects.toMatchObject({
+      reason: 'cursorExpired',
+    });
+  });
+
+  it('during a pull from the beginning recreates the zone', async () => {
+    resetKeyDuring('fetchChanges');
+    await syncStore.pull(null, ACCOUNT_ID);
+    expect(server.getZones(ACCOUNT_ID).size).toBe(1);
+  });
+});
+
 describe('an account change', () => {
   it('rejects a pull for the previous account and creates no zone', async () => {
     conditions.setState({ accountId: 'account-b' });

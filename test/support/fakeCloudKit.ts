@@ -1,4 +1,4 @@
-/** Raw values of `CKError.Code`, from Apple's documentation. */
+/** Raw values of `CKError.Code`. */
 export const CK_ERROR = {
   internalError: 1,
   networkUnavailable: 3,
