@@ -27,6 +27,14 @@ const USAGE_KEYS: Record<string, string> = {
   LocationWhenInUse: 'NSLocationWhenInUseUsageDescription',
 };
 
+/** Required-reason API categories, each with a library that links against it. */
+const PRIVACY_CATEGORY_LIBRARIES = {
+  DiskSpace: "AsyncStorage's bundled SQLite",
+  FileTimestamp: 'React Native',
+  SystemBootTime: 'React Native',
+  UserDefaults: 'React Native',
+};
+
 function checkBuildSettings(targetName: TargetName): string[] {
   const expectedSettings = [
     ['CODE_SIGN_ENTITLEMENTS', `${targetName}/${targetName}.entitlements`],
@@ -89,6 +97,17 @@ function checkUsageDescriptions(): string[] {
   );
 }
 
+function checkPrivacyManifest(): string[] {
+  const manifest = readProjectFile('ios/Leeway/PrivacyInfo.xcprivacy');
+  return Object.entries(PRIVACY_CATEGORY_LIBRARIES).flatMap(
+    ([category, libraryName]) =>
+      checkCondition(
+        manifest.includes(`>NSPrivacyAccessedAPICategory${category}<`),
+        `PrivacyInfo.xcprivacy lacks ${category}, which ${libraryName} requires.`,
+      ),
+  );
+}
+
 export function checkInfoPlists(): string[] {
   const appInfo = readInfoPlist('Leeway');
   const sceneManifest = JSON.stringify(
@@ -98,6 +117,7 @@ export function checkInfoPlists(): string[] {
     sceneManifest.match(/(?<=\$\(PRODUCT_MODULE_NAME\)\.)\w+/)?.[0] ?? '';
   return [
     ...checkUsageDescriptions(),
+    ...checkPrivacyManifest(),
     ...checkEqual('UIBackgroundModes', appInfo.UIBackgroundModes, ['fetch']),
     ...checkEqual(
       'BGTaskSchedulerPermittedIdentifiers',
