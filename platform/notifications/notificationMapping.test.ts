@@ -1,4 +1,4 @@
-import { EventType } from 'react-native-notify-kit';
+import { AndroidStyle, EventType } from 'react-native-notify-kit';
 import {
   listAndroidChannels,
   toAndroidNotification,
@@ -23,6 +23,13 @@ test('Android text is escaped as HTML', () => {
   expect(toAndroidNotification('a', reminder)).toMatchObject({
     title: '&lt;b&gt;R&amp;D&lt;/b&gt;',
     body: 'Leave for &lt;Lab&gt;',
+  });
+});
+
+test('an expanded Android notification shows the whole body', () => {
+  expect(toAndroidNotification('a', reminder).android.style).toEqual({
+    type: AndroidStyle.BIGTEXT,
+    text: 'Leave for &lt;Lab&gt;',
   });
 });
 

@@ -1,6 +1,7 @@
 import { escape as escapeHtml } from 'es-toolkit/string/escape';
 import {
   AndroidDefaults,
+  AndroidStyle,
   EventType,
   type AndroidChannel,
   type Event,
@@ -92,6 +93,8 @@ export function toAndroidNotification(
       channelId: category,
       smallIcon: NOTIFICATION_ICON_NAME,
       color: PALETTES.light.accent,
+      // The default template truncates a long body even when expanded.
+      style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(body) },
       autoCancel: !isSilent,
       pressAction: { id: 'default', launchActivity: 'default' },
       // Actions without `launchActivity` run without opening the app.
