@@ -15,6 +15,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   // Looking up a global is slow in Jest's sandbox and dominates the simulations.
   sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'Promise'],
+  setupFiles: ['./test/support/nativeLibrarySetup.ts'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 120_000,
   transformIgnorePatterns: [
