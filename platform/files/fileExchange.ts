@@ -7,6 +7,7 @@ import {
 import { once } from 'es-toolkit/function/once';
 import { Platform, Share } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
+import { InvalidFileError } from '../../src/domain/invalidFileError';
 import type {
   FileExchange,
   OutgoingFile,
@@ -27,6 +28,9 @@ const ANDROID_FILE_TYPES = {
 };
 /** CSV, TSV and JSON all conform to this type identifier. */
 const IOS_FILE_TYPE = 'public.text';
+
+const UNKNOWN_ENCODING_MESSAGE =
+  'Leeway could not read the text in this file. If it comes from a spreadsheet, save it as “CSV UTF-8” and try again.';
 
 const isIos = Platform.OS === 'ios';
 
@@ -53,6 +57,9 @@ async function withTemporaryFile<Result>(
 async function readPickedFile(uri: string): Promise<string> {
   try {
     return await FileSystem.readFile(uri);
+  } catch (error) {
+    // iOS rejects bytes that it cannot decode. Android substitutes U+FFFD.
+    throw isIos ? new InvalidFileError(UNKNOWN_ENCODING_MESSAGE) : error;
   } finally {
     // On iOS `uri` is a temporary copy. On Android it is the user's document.
     if (isIos) {
