@@ -62,6 +62,8 @@ export interface Destination extends DestinationFields, VersionedRecord {
   mapEtaMin: number | null;
   mapEtaFetchedAt: Instant | null;
   createdAt: Instant;
+  /** On a tombstone that a trip from another phone reverts. */
+  deletedAsUnused?: boolean;
 }
 
 function createMinutesSchema(min: number, max: number) {
@@ -123,6 +125,7 @@ export const destinationSchema: z.ZodType<Destination> = z.looseObject({
   createdAt: instantSchema,
   updatedAt: instantSchema,
   deleted: z.boolean(),
+  deletedAsUnused: z.boolean().optional(),
 });
 
 const WORKING_WEEKDAYS: Weekday[] = [1, 2, 3, 4, 5];

@@ -3,6 +3,7 @@ import {
   type Destination,
   type DestinationFields,
 } from '../../domain/records/destination';
+import { findDefaultDigest } from '../../domain/records/digest';
 import type { Coordinate } from '../../domain/records/pin';
 import { reviseRecord } from '../../domain/records/revision';
 import type { Transaction } from '../transaction';
@@ -113,7 +114,10 @@ export function updateDestination(
   }
   if (patch.isDefault === true) {
     clearOtherDefaults(transaction, destinationId);
-  } else if (patch.isDefault === false && previous.isDefault) {
+  } else if (
+    patch.isDefault === false &&
+    findDefaultDigest(transaction.state.digests)?.destination === previous
+  ) {
     promoteNextDefault(transaction, destinationId);
   }
 }
@@ -122,9 +126,11 @@ export function updateDestination(
 export function deleteDestination(
   transaction: Transaction,
   destinationId: string,
+  flags: Pick<Destination, 'deletedAsUnused'> = {},
 ): void {
   const { destination } = requireDigest(transaction, destinationId);
   const tombstone = {
+    ...flags,
     deleted: true,
     isDefault: false,
     originPin: null,

@@ -6,17 +6,26 @@ import type { Reconciler } from './reconciler';
 
 const CASCADE_BATCH_SIZE = 500;
 
-/** Returns the number of trips tombstoned. */
-async function deleteOrphanedTrips(transaction: Transaction): Promise<number> {
+/** Handles one batch. Returns whether it changed anything. */
+async function resolveOrphanedTrips(
+  transaction: Transaction,
+): Promise<boolean> {
   // A later page may hold an edit that wins over the deletion.
   if (transaction.getLocal('sync').isPullIncomplete) {
-    return 0;
+    return false;
   }
   const destination = transaction.state.deletedDigests.find(
     digest => digest.tripCount > 0 || digest.recentTrips.length > 0,
   )?.destination;
   if (!destination) {
-    return 0;
+    return false;
+  }
+  if (destination.deletedAsUnused) {
+    const patch = { deleted: false, deletedAsUnused: false };
+    transaction.putDestination(
+      reviseRecord(destination, patch, destination.updatedAt),
+    );
+    return true;
   }
   const trips = await transaction.readHistory({
     destinationId: destination.id,
@@ -28,7 +37,7 @@ async function deleteOrphanedTrips(transaction: Transaction): Promise<number> {
       reviseRecord(toTombstone(trip), {}, destination.updatedAt),
     );
   }
-  return trips.length;
+  return trips.length > 0;
 }
 
 /**
@@ -43,10 +52,10 @@ export function createCascadeReconciler(store: Store): Reconciler {
       ...state.deletedDigests,
     ],
     async reconcile() {
-      let deletedCount: number;
+      let hasChanged: boolean;
       do {
-        deletedCount = await store.transact(deleteOrphanedTrips);
-      } while (deletedCount > 0);
+        hasChanged = await store.transact(resolveOrphanedTrips);
+      } while (hasChanged);
     },
   };
 }

@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit/array/chunk';
+import { partition } from 'es-toolkit/array/partition';
 import {
   encodeDestination,
   encodeTrip,
@@ -54,13 +55,19 @@ async function pushOutboxBatch(context: SyncContext): Promise<void> {
   const destinations = listStoredDestinations(store.getState()).filter(
     destination => batch.destinationIds.has(destination.id),
   );
-  await pushRecords(context, destinations.map(encodeDestination));
+  const [tombstones, liveDestinations] = partition(
+    destinations,
+    destination => destination.deleted,
+  );
+  await pushRecords(context, liveDestinations.map(encodeDestination));
   for (const tripIds of chunk([...batch.tripIds], BATCH_SIZE)) {
     const trips = await store.transact(transaction =>
       transaction.readTrips(tripIds),
     );
     await pushRecords(context, [...trips.values()].map(encodeTrip));
   }
+  // Last, so that no phone sees an unused destination with its former trips.
+  await pushRecords(context, tombstones.map(encodeDestination));
   await store.transact(transaction => {
     // Recovery resets a corrupt sync state, and its sequence numbers with it.
     const { outboxEnd } = transaction.getLocal('sync');

@@ -6,32 +6,13 @@ import {
   scaleProgress,
   type ProgressListener,
 } from '../../domain/slices';
-import { MINUTE_MS, type Instant } from '../../domain/time/units';
+import type { Instant } from '../../domain/time/units';
 import { deleteDestination } from '../actions/destinationActions';
 import { putTripRevision, toTombstone } from '../actions/tripRecords';
-import type { ImportEntry } from '../local/importsState';
 import type { Store } from '../store';
 import type { Transaction } from '../transaction';
 import { removeImportEntry } from './importHistory';
 import { readVisibleTrips } from './storedRecords';
-
-const SYNCED_REMOVAL_WINDOW_MS = 10 * MINUTE_MS;
-
-/**
- * Deleting a destination also deletes the trips that another phone has not yet
- * uploaded, so a syncing phone removes one only directly after the import.
- */
-export function listRemovableDestinations(
-  store: Store,
-  importedAt: Instant,
-): ImportEntry['createdDestinations'] {
-  const { imports, sync } = store.getState().local;
-  const entry = imports.history.find(other => other.importedAt === importedAt);
-  const elapsedMs = Math.abs(store.services.clock.now() - importedAt);
-  const mayBeUsedElsewhere =
-    sync.accountId !== null && elapsedMs > SYNCED_REMOVAL_WINDOW_MS;
-  return entry && !mayBeUsedElsewhere ? entry.createdDestinations : [];
-}
 
 async function deleteUneditedTrips(
   transaction: Transaction,
@@ -57,7 +38,7 @@ function deleteUnusedDestination(
     digest.tripCount === 0 &&
     digest.recentTrips.length === 0
   ) {
-    deleteDestination(transaction, id);
+    deleteDestination(transaction, id, { deletedAsUnused: true });
   }
 }
 
@@ -81,7 +62,10 @@ export async function undoImport(
       store.transact(transaction => deleteUneditedTrips(transaction, tripIds)),
     scaleProgress(onProgress, 0.2, 1),
   );
-  const destinations = listRemovableDestinations(store, importedAt);
+  const { history } = store.getState().local.imports;
+  const destinations =
+    history.find(entry => entry.importedAt === importedAt)
+      ?.createdDestinations ?? [];
   // Newest first, because deleting the default revises its successor.
   for (const created of [...destinations].reverse()) {
     await store.transact(transaction =>

@@ -26,13 +26,15 @@ export function createRestoreDialog(
   };
 }
 
-export function createUndoDialog(
-  { fileName, tripCount }: ImportEntry,
-  removesDestinations: boolean,
-): DialogOptions<'undo'> {
-  const destinationClause = removesDestinations
-    ? ', and any destination it created that you have not used'
-    : '';
+export function createUndoDialog({
+  createdDestinations,
+  fileName,
+  tripCount,
+}: ImportEntry): DialogOptions<'undo'> {
+  const destinationClause =
+    createdDestinations.length > 0
+      ? ', and any destination it created that you have not used'
+      : '';
   return {
     tone: 'warning',
     title: 'Undo this import?',

@@ -6,10 +6,7 @@ import { formatCount } from '../../../domain/formatCount';
 import { useStore } from '../../../store/storeContext';
 import { restoreBackup } from '../../../store/transfer/backup';
 import { pickTextFile } from '../../../store/transfer/pickedFile';
-import {
-  listRemovableDestinations,
-  undoImport,
-} from '../../../store/transfer/undoImport';
+import { undoImport } from '../../../store/transfer/undoImport';
 import { createRestoreDialog, createUndoDialog } from './dataDialogs';
 
 /** The tasks that change this phone's records. */
@@ -32,9 +29,7 @@ export function useFileImport() {
       if (!entry) {
         return;
       }
-      const removesDestinations =
-        listRemovableDestinations(store, entry.importedAt).length > 0;
-      if (!(await showDialog(createUndoDialog(entry, removesDestinations)))) {
+      if (!(await showDialog(createUndoDialog(entry)))) {
         return;
       }
       const deletedCount = await trackProgress('Removing trips', onProgress =>
