@@ -47,3 +47,12 @@ export function listWeekdaysFrom(firstWeekday: Weekday): Weekday[] {
     ...WEEKDAYS.slice(0, firstWeekday - 1),
   ];
 }
+
+export function sortWeekdays(
+  weekdays: Weekday[],
+  firstWeekday: Weekday,
+): Weekday[] {
+  return listWeekdaysFrom(firstWeekday).filter(weekday =>
+    weekdays.includes(weekday),
+  );
+}

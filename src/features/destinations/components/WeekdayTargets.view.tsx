@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import type { FormBinding } from '../../../components/fields/formBinding';
 import { TimeField } from '../../../components/fields/TimeField';
+import { sortWeekdays } from '../../../domain/time/calendar';
 import {
   formatLocalTime,
   formatWeekday,
@@ -13,7 +14,7 @@ import {
   setWeekdayTarget,
   type DestinationFormValues,
 } from '../model/destinationForm';
-import { listTargetExceptions, sortWeekdays } from '../model/destinationText';
+import { listTargetExceptions } from '../model/destinationText';
 
 interface WeekdayTargetsViewProps {
   form: FormBinding<DestinationFormValues>;

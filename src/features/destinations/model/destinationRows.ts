@@ -14,7 +14,8 @@ import {
   type TimeSettings,
 } from '../../../domain/time/format';
 import type { BadgeContent } from '../components/BadgeList.view';
-import { formatWeekdays, listTargetExceptions } from './destinationText';
+import { formatWeekdays } from '../../../domain/time/formatWeekdays';
+import { listTargetExceptions } from './destinationText';
 
 export interface DestinationRow {
   id: string;

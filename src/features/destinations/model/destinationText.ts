@@ -2,42 +2,12 @@ import type {
   DestinationFields,
   PinFields,
 } from '../../../domain/records/destination';
-import { listWeekdaysFrom, type Weekday } from '../../../domain/time/calendar';
+import { sortWeekdays } from '../../../domain/time/calendar';
 import {
   formatLocalTime,
   formatWeekday,
   type TimeSettings,
 } from '../../../domain/time/format';
-
-const MIN_RANGE_LENGTH = 3;
-
-export function sortWeekdays(
-  weekdays: Weekday[],
-  firstWeekday: Weekday,
-): Weekday[] {
-  return listWeekdaysFrom(firstWeekday).filter(weekday =>
-    weekdays.includes(weekday),
-  );
-}
-
-/** "Every day", "Mon–Fri" or "Tue, Thu". */
-export function formatWeekdays(
-  weekdays: Weekday[],
-  firstWeekday: Weekday,
-): string {
-  const week = listWeekdaysFrom(firstWeekday);
-  const names = sortWeekdays(weekdays, firstWeekday).map(weekday =>
-    formatWeekday(weekday, 'short'),
-  );
-  if (names.length === week.length) {
-    return 'Every day';
-  }
-  const indexes = weekdays.map(weekday => week.indexOf(weekday));
-  const spanLength = Math.max(...indexes) - Math.min(...indexes) + 1;
-  return spanLength === names.length && spanLength >= MIN_RANGE_LENGTH
-    ? `${names[0]}–${names.at(-1)}`
-    : names.join(', ');
-}
 
 /** One "Fri 10:00" per active weekday whose target differs from the main one. */
 export function listTargetExceptions(

@@ -9,15 +9,14 @@ import {
   getDurationMinutes,
   getTripTimeZone,
 } from '../../../domain/records/trip';
-import { listWeekdaysFrom } from '../../../domain/time/calendar';
 import {
   formatClockTime,
   formatDuration,
   formatLocalDate,
   formatLocalTime,
-  formatWeekday,
   type TimeSettings,
 } from '../../../domain/time/format';
+import { formatWeekdays } from '../../../domain/time/formatWeekdays';
 import { toLocalDateTime } from '../../../domain/time/timeZone';
 
 const SAMPLE_TRIP_COUNT = 3;
@@ -50,11 +49,8 @@ function createDestinationRow(
   const isNew = destinationId === null;
   const count = formatCount(trips.length, 'trip');
   const target = formatLocalTime(targetArrival, uses24HourClock);
-  const dayNames = listWeekdaysFrom(firstWeekday)
-    .filter(weekday => weekdays.includes(weekday))
-    .map(weekday => formatWeekday(weekday, 'short'));
   const description = isNew
-    ? `${count} · arrive by ${target}\n${dayNames.join(', ')}`
+    ? `${count} · arrive by ${target}\n${formatWeekdays(weekdays, firstWeekday)}`
     : count;
   return { title: name || 'New destination', description, isNew };
 }

@@ -1,4 +1,4 @@
-import { formatWeekdays } from './destinationText';
+import { formatWeekdays } from './formatWeekdays';
 
 test.each([
   [[1, 2, 3, 4, 5], 1, 'Mon–Fri'],
