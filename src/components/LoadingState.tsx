@@ -5,12 +5,13 @@ import { SPACING } from '../theme/tokens';
 export function LoadingState({ label }: { label: string }) {
   const { colors } = useTheme();
   return (
-    <View style={styles.container}>
-      <ActivityIndicator
-        aria-label={label}
-        color={colors.accent}
-        size="large"
-      />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      style={styles.container}
+    >
+      <ActivityIndicator aria-hidden color={colors.accent} size="large" />
     </View>
   );
 }

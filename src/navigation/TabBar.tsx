@@ -2,11 +2,14 @@ import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon, type IconDefinition } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createStyles } from '../theme/createStyles';
+
+/** iOS has no trait for a tab, so VoiceOver would announce no role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS: Record<string, { label: string; icon: IconDefinition }> = {
   TodayTab: { label: 'Today', icon: faClock },
@@ -37,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           tab && (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={handlePress}
               style={styles.tab}

@@ -29,6 +29,7 @@ export function ScreenHeader({
         )}
         <Text
           role="heading"
+          aria-level={1}
           variant={onBack ? 'headerTitle' : 'screenTitle'}
           color={onBack ? 'text' : 'accent'}
           style={[styles.title, !onBack && styles.rootTitle]}

@@ -13,7 +13,7 @@ export function ScrollBody({
   ref,
   children,
 }: PropsWithChildren<ScrollBodyProps>) {
-  const paddingBottom = useSafeAreaInsets().bottom + SPACING.l;
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.l);
   return (
     <ScrollView
       ref={ref}

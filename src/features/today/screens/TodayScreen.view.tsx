@@ -99,7 +99,12 @@ export function TodayScreenView({
         <View style={styles.overscrollFill} />
         <View style={styles.banner}>
           <View style={styles.bannerHeader}>
-            <Text role="heading" variant="screenTitle" color="onFill">
+            <Text
+              role="heading"
+              aria-level={1}
+              variant="screenTitle"
+              color="onFill"
+            >
               Leeway
             </Text>
             <Text variant="label" color="onFillSecondary">

@@ -1,1 +1,0 @@
-export { useScrollToError } from '../fields/useScrollToError';
