@@ -47,14 +47,15 @@ export function createAppProcess(
         visibility.setState({ isForeground: false });
       }),
     /** Uses the running app, or else starts it without UI for this task alone. */
-    runTask: (task: (runtime: Runtime) => Promise<unknown>) =>
+    runTask: <Result>(task: (runtime: Runtime) => Promise<Result>) =>
       enqueueTransition(async () => {
         const runningRuntime = state.getState().runtime;
         const runtime =
           runningRuntime ?? startRuntime({ ...getServices(), lifecycle });
         try {
-          await task(runtime);
+          const result = await task(runtime);
           await runtime.waitUntilIdle();
+          return result;
         } finally {
           if (!runningRuntime) {
             await runtime.stop();

@@ -5,16 +5,12 @@ import { browserFiles } from '../standIns/browser/browserFiles';
 import { browserPickers } from '../standIns/browser/browserPickers';
 import { DrawnMap } from '../standIns/browser/drawnMap/DrawnMap';
 import { createConditions } from '../standIns/conditions';
-import type { MemoryCloud } from '../standIns/memorySyncStore';
+import type { Cloud } from '../standIns/simulatedSyncStore';
 import { createPlaceholderAdSlot } from '../standIns/placeholderAdSlot';
 import { persistState } from './persistState';
 import { createSimulatedPhone } from './simulatedPhone';
 
-export function createBrowserPhone(
-  name: string,
-  clock: Clock,
-  cloud: MemoryCloud,
-) {
+export function createBrowserPhone(name: string, clock: Clock, cloud: Cloud) {
   const conditions = createConditions();
   const adSlot = createPlaceholderAdSlot(conditions);
   const phone = createSimulatedPhone(

@@ -10,9 +10,9 @@ import type { Conditions } from '../standIns/conditions';
 import { createListNotifier } from '../standIns/listNotifier';
 import { createMemoryRegionMonitor } from '../standIns/memoryRegionMonitor';
 import {
-  createMemorySyncStore,
-  type MemoryCloud,
-} from '../standIns/memorySyncStore';
+  createSimulatedSyncStore,
+  type Cloud,
+} from '../standIns/simulatedSyncStore';
 import { createMemoryWidgetHost } from '../standIns/memoryWidgetHost';
 import { createSimulatedLocation } from '../standIns/simulatedLocation';
 import { createStraightLineEstimator } from '../standIns/straightLineEstimator';
@@ -50,7 +50,7 @@ function rejectWritesWhenFull(
 export function createSimulatedPhone(
   host: HostServices,
   conditions: StoreApi<Conditions>,
-  cloud: MemoryCloud,
+  cloud: Cloud,
 ) {
   const notifier = createListNotifier(host.clock);
   const widgetHost = createMemoryWidgetHost(host, notifier);
@@ -68,7 +68,7 @@ export function createSimulatedPhone(
     regionMonitor,
     PinMap: null,
     routeEstimator: createStraightLineEstimator(conditions),
-    syncStore: createMemorySyncStore(cloud, conditions),
+    syncStore: createSimulatedSyncStore(cloud, conditions),
     adSlot: null,
     ...host,
     recordStorage: rejectWritesWhenFull(host.recordStorage, conditions),

@@ -1,9 +1,10 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand/vanilla';
 import type { ColorScheme } from '../../src/theme/palette';
 import { createBrowserPhone, type BrowserPhone } from '../phone/browserPhone';
 import { persistState } from '../phone/persistState';
-import { createMemoryCloud } from '../standIns/memorySyncStore';
 import { createOffsetClock } from '../standIns/offsetClock';
+import { createPersistentCloud } from '../standIns/persistentCloud';
 
 export interface WorkbenchOptions {
   colorScheme: ColorScheme | 'system';
@@ -32,7 +33,7 @@ export function createWorkbench() {
   persistState('options', options);
   options.setState({ isAppOpen: true });
 
-  const cloud = createMemoryCloud();
+  const cloud = createPersistentCloud(createAsyncStorage('leeway-cloud'));
   const phone = createBrowserPhone('leeway', clock, cloud);
   const secondPhone = createBrowserPhone('leeway-second', clock, cloud);
   const { syncStore, routeEstimator, PinMap } = phone.services;

@@ -6,7 +6,7 @@ import {
   OFFICE_ID,
 } from '../../dev/recordBuilders';
 import { DEFAULT_ACCOUNT_ID } from '../../dev/standIns/conditions';
-import { createMemoryCloud } from '../../dev/standIns/memorySyncStore';
+import { createMemoryCloud } from '../../dev/standIns/memoryCloud';
 import { SyncError } from '../../src/domain/sync/syncError';
 import { decodeRecords, encodeTrip } from '../../src/domain/sync/syncRecord';
 import { updateDestination } from '../../src/store/actions/destinationActions';

@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit/function/once';
 import { createRecordBuilders } from '../../dev/recordBuilders';
 import { DEFAULT_ACCOUNT_ID } from '../../dev/standIns/conditions';
-import { createMemoryCloud } from '../../dev/standIns/memorySyncStore';
+import { createMemoryCloud } from '../../dev/standIns/memoryCloud';
 import { createIosSyncStore } from '../../platform/cloudKit/iosSyncStore';
 import { SyncError } from '../../src/domain/sync/syncError';
 import { encodeTrip } from '../../src/domain/sync/syncRecord';

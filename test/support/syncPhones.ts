@@ -1,4 +1,4 @@
-import { createMemoryCloud } from '../../dev/standIns/memorySyncStore';
+import { createMemoryCloud } from '../../dev/standIns/memoryCloud';
 import { openTestPhone } from './testPhone';
 
 /** Waits until no phone's push starts another exchange. */

@@ -3,7 +3,7 @@ import { createSimulatedPhone } from '../../dev/phone/simulatedPhone';
 import { createRecordBuilders } from '../../dev/recordBuilders';
 import { createConditions } from '../../dev/standIns/conditions';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
-import { createMemoryCloud } from '../../dev/standIns/memorySyncStore';
+import { createMemoryCloud } from '../../dev/standIns/memoryCloud';
 import { createOffsetClock } from '../../dev/standIns/offsetClock';
 import { createSeededByteSource } from '../../dev/standIns/seededRandom';
 

@@ -9,18 +9,7 @@ import type {
   PickerProps,
   Pickers,
 } from '../../../src/services/pickers';
-import { CONTROL_HEIGHT, SPACING } from '../../../src/theme/tokens';
-
-const INPUT_STYLE = {
-  boxSizing: 'border-box',
-  width: '100%',
-  minWidth: 0,
-  minHeight: CONTROL_HEIGHT,
-  padding: `${SPACING.sm}px ${SPACING.sm}px ${SPACING.sm}px ${SPACING.m}px`,
-  border: 0,
-  borderRadius: 12,
-  background: 'transparent',
-} as const;
+import './browserPickers.css';
 
 interface InputPickerProps
   extends PickerProps<string>, Pick<DatePickerProps, 'minDate' | 'maxDate'> {
@@ -38,26 +27,27 @@ function InputPicker({
 }: InputPickerProps) {
   const [incompleteText, setIncompleteText] = useState<string | null>(null);
   return (
-    <input
-      type={type}
-      aria-label={props.accessibilityLabel}
-      value={incompleteText ?? value}
-      min={props.minDate}
-      max={props.maxDate}
-      onChange={({ target }) => {
-        const isComplete = schema.safeParse(target.value).success;
-        setIncompleteText(isComplete ? null : target.value);
-        if (isComplete) {
-          onChange(target.value);
-        }
-      }}
-      onBlur={() => setIncompleteText(null)}
-      style={{
-        ...INPUT_STYLE,
-        ...props.textStyle,
-        colorScheme: props.colorScheme,
-      }}
-    />
+    <div
+      className="picker"
+      data-text={props.displayText}
+      style={{ ...props.textStyle, colorScheme: props.colorScheme }}
+    >
+      <input
+        type={type}
+        aria-label={props.accessibilityLabel}
+        value={incompleteText ?? value}
+        min={props.minDate}
+        max={props.maxDate}
+        onChange={({ target }) => {
+          const isComplete = schema.safeParse(target.value).success;
+          setIncompleteText(isComplete ? null : target.value);
+          if (isComplete) {
+            onChange(target.value);
+          }
+        }}
+        onBlur={() => setIncompleteText(null)}
+      />
+    </div>
   );
 }
 

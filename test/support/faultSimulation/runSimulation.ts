@@ -1,5 +1,5 @@
 import { createRecordBuilders } from '../../../dev/recordBuilders';
-import { createMemoryCloud } from '../../../dev/standIns/memorySyncStore';
+import { createMemoryCloud } from '../../../dev/standIns/memoryCloud';
 import { createSeededRandom } from '../../../dev/standIns/seededRandom';
 import { MINUTE_MS } from '../../../src/domain/time/units';
 import { enableDetection } from '../../../src/store/location/detectionActions';

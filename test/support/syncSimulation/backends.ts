@@ -1,7 +1,5 @@
-import {
-  createMemoryCloud,
-  createMemorySyncStore,
-} from '../../../dev/standIns/memorySyncStore';
+import { createMemoryCloud } from '../../../dev/standIns/memoryCloud';
+import { createSimulatedSyncStore } from '../../../dev/standIns/simulatedSyncStore';
 import { createIosSyncStore } from '../../../platform/cloudKit/iosSyncStore';
 import { createCloudKitServer, createFakeCloudKit } from '../fakeCloudKit';
 
@@ -12,7 +10,7 @@ export function createMemoryBackend() {
   const cloud = createMemoryCloud();
   cloud.setState({ pageSize: MAX_RECORDS_PER_REQUEST });
   return {
-    createSyncStore: conditions => createMemorySyncStore(cloud, conditions),
+    createSyncStore: conditions => createSimulatedSyncStore(cloud, conditions),
     listRecords: cloud.listRecords,
     clearRecords: cloud.clearRecords,
   };

@@ -1,15 +1,10 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 import { SyncError } from '../../src/domain/sync/syncError';
 import {
   isNewerVersion,
   type SyncRecord,
 } from '../../src/domain/sync/syncRecord';
-import type {
-  SyncPage,
-  SyncStore,
-  SyncStoreStatus,
-} from '../../src/services/syncStore';
-import type { Conditions } from './conditions';
+import type { SyncPage } from '../../src/services/syncStore';
 
 interface AccountStorage {
   /** Part of each cursor, so that cursors expire when the records are lost. */
@@ -23,7 +18,7 @@ function getRecordKey({ type, id }: SyncRecord): string {
   return `${type}/${id}`;
 }
 
-/** The account storage that several phones share. A page reload empties it. */
+/** The account storage that several phones share. */
 export function createMemoryCloud() {
   const accounts = new Map<string, AccountStorage>();
   const state = createStore(() => ({
@@ -90,51 +85,6 @@ export function createMemoryCloud() {
     clearRecords(): void {
       accounts.clear();
       notifyPhones();
-    },
-  };
-}
-
-export type MemoryCloud = ReturnType<typeof createMemoryCloud>;
-
-/** One phone's connection to `cloud`. */
-export function createMemorySyncStore(
-  cloud: MemoryCloud,
-  conditions: StoreApi<Conditions>,
-): SyncStore {
-  function getStatus(): SyncStoreStatus {
-    const { accountId, isOffline } = conditions.getState();
-    if (accountId === null) {
-      return { state: 'signedOut' };
-    }
-    return isOffline ? { state: 'offline' } : { state: 'synced', accountId };
-  }
-
-  function assertConnected(accountId: string): void {
-    const status = getStatus();
-    if (status.state !== 'synced') {
-      throw new SyncError(status.state);
-    }
-    if (status.accountId !== accountId) {
-      throw new SyncError('accountChanged');
-    }
-  }
-
-  return {
-    status: async () => getStatus(),
-    async push(records, accountId) {
-      assertConnected(accountId);
-      cloud.saveRecords(records, accountId);
-    },
-    async pull(since, accountId) {
-      assertConnected(accountId);
-      return cloud.readPage(since, accountId);
-    },
-    subscribe(listener) {
-      const subscriptions = [
-        cloud.subscribe(() => listener()),
-        conditions.subscribe(() => listener()),
-      ];
-      return () => subscriptions.forEach(unsubscribe => unsubscribe());
     },
   };
 }
