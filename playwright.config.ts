@@ -2,12 +2,18 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/chromium';
 
 const port = Number(process.env.TEST_PORT ?? 4317);
-const buildDirectory = `../build/test-${port}`;
-const viteOptions = `--config dev/vite.config.mts --outDir ${buildDirectory} --logLevel warn`;
+const buildDirectory = 'build/test';
+const viteOptions = `--config dev/vite.config.mts --outDir ../${buildDirectory} --logLevel warn`;
+
+// A development build reports the warnings of `npm run dev` and loads faster.
+const serverCommands = [
+  `vite build ${viteOptions} --mode development --minify false --emptyOutDir`,
+  `storybook build --config-dir dev/.storybook --output-dir ${buildDirectory}/stories --test --loglevel error`,
+  `vite preview ${viteOptions} --port ${port} --strictPort`,
+];
 
 export default defineConfig({
   testDir: 'test/browser',
-  outputDir: `test-results/${port}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -21,9 +27,8 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     viewport: { width: 1600, height: 900 },
   },
-  // A development build reports the warnings of `npm run dev` and loads faster.
   webServer: {
-    command: `vite build ${viteOptions} --mode development --minify false --emptyOutDir && vite preview ${viteOptions} --port ${port} --strictPort`,
+    command: serverCommands.join(' && '),
     env: { NODE_ENV: 'development' },
     url: `http://127.0.0.1:${port}`,
     timeout: 180_000,

@@ -43,7 +43,7 @@ test.describe('two phones', () => {
     }
   });
 
-  test('a new phone gets the history after a reload has emptied the store', async ({
+  test('a new phone gets the history that was synced before a reload', async ({
     app,
   }) => {
     await app.loadSampleTrips();

@@ -47,6 +47,11 @@ export class PhoneDriver {
     await expect(this.getText(text)).toHaveCount(0);
   }
 
+  async selectDestination(name: string) {
+    await this.pressButton(/^Destination /);
+    await this.phone.getByRole('radio', { name }).click();
+  }
+
   /** Pressing the selected tab pops its stack. */
   async openDestinationList() {
     await this.openTab('Destinations');
