@@ -25,7 +25,8 @@ export type CloudKitChanges = {
 
 /**
  * The user's private CloudKit database. When a request fails with a `CKError`,
- * the rejection's `userInfo` is a `CloudKitFailure`.
+ * the rejection's `userInfo` is a `CloudKitFailure`. After an encryption key
+ * reset, a zone request deletes the zone and rejects with `zoneNotFound`.
  */
 export interface Spec extends TurboModule {
   /** The raw value of `CKAccountStatus`. */
