@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { test } from './support/fixtures';
 
 /** Overwrites the first stored value whose key starts with `keyPrefix`. */
 function overwriteStoredValue(page, keyPrefix, text) {
