@@ -1,5 +1,9 @@
 import { readFileSync } from 'node:fs';
-import { buildId, createRecordBuilders } from '../../dev/recordBuilders';
+import {
+  buildId,
+  createRecordBuilders,
+  OFFICE_ID,
+} from '../../dev/recordBuilders';
 import { getEstimate } from '../../src/domain/advice/estimate';
 import { parseBackup } from '../../src/domain/backup/backupFile';
 import { deleteTrip } from '../../src/store/actions/tripActions';
@@ -68,6 +72,26 @@ test('a newer version in the backup replaces the stored one', async () => {
   await restoreText(phone, await createBackupText(otherPhone));
 
   expect(await phone.listTrips()).toEqual([editedTrip]);
+});
+
+test('a restore keeps a trip that was moved before its destination was deleted', async () => {
+  const gym = buildDestination({ id: buildId(0), name: 'Gym' });
+  const trip = buildTrip('06:00', 30, { destinationId: gym.id });
+  const movedTrip = {
+    ...trip,
+    destinationId: OFFICE_ID,
+    updatedAt: parseTime('07:00'),
+  };
+  const deletedGym = { ...gym, deleted: true, updatedAt: parseTime('07:01') };
+  const otherPhone = await openPhone({
+    destinations: [buildDestination(), deletedGym],
+    trips: [...buildHistory(Array(600).fill(30)), movedTrip],
+  });
+  const phone = await openPhone({ destinations: [gym], trips: [trip] });
+
+  await restoreText(phone, await createBackupText(otherPhone));
+
+  expect((await phone.listTrips()).at(-1)).toEqual(movedTrip);
 });
 
 test('a restore that ran out of storage completes when repeated', async () => {

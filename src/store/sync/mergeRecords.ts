@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array/partition';
 import type { Destination } from '../../domain/records/destination';
 import type { VersionedRecord } from '../../domain/records/revision';
 import {
@@ -22,6 +23,16 @@ export function listStoredDestinations(state: AppState): Destination[] {
   return [...state.digests, ...state.deletedDigests].map(
     digest => digest.destination,
   );
+}
+
+/**
+ * Returns [live destinations, tombstones]. A tombstone must be sent after the
+ * trips, or its cascade also deletes the trips that were moved elsewhere.
+ */
+export function partitionDestinations(
+  destinations: Destination[],
+): [Destination[], Destination[]] {
+  return partition(destinations, destination => !destination.deleted);
 }
 
 /** `candidates` may hold several versions of one record. */

@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit/array/chunk';
-import { partition } from 'es-toolkit/array/partition';
+import type { Destination } from '../../domain/records/destination';
 import {
   encodeDestination,
   encodeTrip,
@@ -7,7 +7,7 @@ import {
 } from '../../domain/sync/syncRecord';
 import type { SyncState } from '../local/syncState';
 import type { Transaction } from '../transaction';
-import { listStoredDestinations } from './mergeRecords';
+import { listStoredDestinations, partitionDestinations } from './mergeRecords';
 import { getSyncState, type SyncContext } from './syncContext';
 
 /** The approximate number of records in one transaction and one push. */
@@ -16,7 +16,7 @@ const BATCH_SIZE = 400;
 const PAGES_PER_READ = 16;
 
 interface OutboxBatch {
-  destinationIds: Set<string>;
+  destinations: Destination[];
   tripIds: Set<string>;
   endSequence: number;
 }
@@ -30,14 +30,21 @@ async function pushRecords(
   }
 }
 
-/** Reads whole entries until they name `BATCH_SIZE` records. */
+/**
+ * Reads whole entries until they name `BATCH_SIZE` records, or every entry once
+ * one names a deleted destination, whose tombstone must follow the trips.
+ */
 async function readOutboxBatch(transaction: Transaction): Promise<OutboxBatch> {
   const { outboxStart, outboxEnd } = transaction.getLocal('sync');
   const destinationIds = new Set<string>();
   const tripIds = new Set<string>();
   let sequence = outboxStart;
   let idCount = 0;
-  while (sequence < outboxEnd && idCount < BATCH_SIZE) {
+  const hasTombstone = () =>
+    transaction.state.deletedDigests.some(({ destination }) =>
+      destinationIds.has(destination.id),
+    );
+  while (sequence < outboxEnd && (idCount < BATCH_SIZE || hasTombstone())) {
     for (const entry of await transaction.readOutboxEntries([sequence])) {
       entry.destinationIds.forEach(id => destinationIds.add(id));
       entry.tripIds.forEach(id => tripIds.add(id));
@@ -45,19 +52,18 @@ async function readOutboxBatch(transaction: Transaction): Promise<OutboxBatch> {
     }
     sequence += 1;
   }
-  return { destinationIds, tripIds, endSequence: sequence };
+  const destinations = listStoredDestinations(transaction.state).filter(
+    ({ id }) => destinationIds.has(id),
+  );
+  return { destinations, tripIds, endSequence: sequence };
 }
 
 /** An edit made during the push is in a later entry, so it is not truncated. */
 async function pushOutboxBatch(context: SyncContext): Promise<void> {
   const { store } = context;
   const batch = await store.transact(readOutboxBatch);
-  const destinations = listStoredDestinations(store.getState()).filter(
-    destination => batch.destinationIds.has(destination.id),
-  );
-  const [tombstones, liveDestinations] = partition(
-    destinations,
-    destination => destination.deleted,
+  const [liveDestinations, tombstones] = partitionDestinations(
+    batch.destinations,
   );
   await pushRecords(context, liveDestinations.map(encodeDestination));
   for (const tripIds of chunk([...batch.tripIds], BATCH_SIZE)) {
@@ -66,13 +72,19 @@ async function pushOutboxBatch(context: SyncContext): Promise<void> {
     );
     await pushRecords(context, [...trips.values()].map(encodeTrip));
   }
-  // Last, so that no phone sees an unused destination with its former trips.
   await pushRecords(context, tombstones.map(encodeDestination));
   await store.transact(transaction => {
     // Recovery resets a corrupt sync state, and its sequence numbers with it.
     const { outboxEnd } = transaction.getLocal('sync');
     transaction.truncateOutbox(Math.min(batch.endSequence, outboxEnd));
   });
+}
+
+async function pushOutbox(context: SyncContext): Promise<void> {
+  const { store } = context;
+  while (getSyncState(store).outboxStart < getSyncState(store).outboxEnd) {
+    await pushOutboxBatch(context);
+  }
 }
 
 /** A null cursor means that recovery restarted the upload in the meantime. */
@@ -97,7 +109,10 @@ async function pushAllRecords(context: SyncContext): Promise<void> {
   const remainingPageIds = pageIds.filter(
     pageId => lastUploadedPageId === null || pageId > lastUploadedPageId,
   );
-  let batch = listStoredDestinations(store.getState()).map(encodeDestination);
+  const [liveDestinations, tombstones] = partitionDestinations(
+    listStoredDestinations(store.getState()),
+  );
+  let batch = liveDestinations.map(encodeDestination);
   for (const pageIdGroup of chunk(remainingPageIds, PAGES_PER_READ)) {
     const trips = await store.transact(transaction =>
       transaction.readPages(pageIdGroup),
@@ -112,15 +127,15 @@ async function pushAllRecords(context: SyncContext): Promise<void> {
     }
   }
   await pushRecords(context, batch);
+  // The outbox holds the changes to pages that an earlier attempt uploaded.
+  await pushOutbox(context);
+  await pushRecords(context, tombstones.map(encodeDestination));
   await saveUploadProgress(context, { needsFullUpload: false });
 }
 
 export async function pushChanges(context: SyncContext): Promise<void> {
-  const { store } = context;
-  if (getSyncState(store).needsFullUpload) {
+  if (getSyncState(context.store).needsFullUpload) {
     await pushAllRecords(context);
   }
-  while (getSyncState(store).outboxStart < getSyncState(store).outboxEnd) {
-    await pushOutboxBatch(context);
-  }
+  await pushOutbox(context);
 }

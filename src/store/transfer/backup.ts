@@ -1,13 +1,18 @@
-import { sumBy } from 'es-toolkit/math/sumBy';
+import { sum } from 'es-toolkit/math/sum';
 import { serializeBackup, type Backup } from '../../domain/backup/backupFile';
 import {
   mapSlices,
   scaleProgress,
   type ProgressListener,
 } from '../../domain/slices';
+import type { RecordSet } from '../../domain/sync/syncRecord';
 import type { OutgoingFile } from '../../services/fileExchange';
 import type { Store } from '../store';
-import { listStoredDestinations, mergeRecords } from '../sync/mergeRecords';
+import {
+  listStoredDestinations,
+  mergeRecords,
+  partitionDestinations,
+} from '../sync/mergeRecords';
 import { createFileName } from './fileName';
 import { readAllTrips } from './storedRecords';
 
@@ -26,6 +31,16 @@ export async function createBackup(
   return { name, mimeType: 'application/json', text };
 }
 
+async function restoreRecords(
+  store: Store,
+  records: RecordSet,
+): Promise<number> {
+  const { destinationCount, tripCount } = await store.transact(transaction =>
+    mergeRecords(transaction, records),
+  );
+  return destinationCount + tripCount;
+}
+
 /**
  * Merges by the sync rule, so an interrupted restore can be repeated. Resolves
  * with the number of records that changed.
@@ -35,16 +50,19 @@ export async function restoreBackup(
   { destinations, trips }: Backup,
   onProgress?: ProgressListener,
 ): Promise<number> {
-  const { destinationCount } = await store.transact(transaction =>
-    mergeRecords(transaction, { destinations, trips: [] }),
-  );
-  const results = await mapSlices(
+  const [liveDestinations, tombstones] = partitionDestinations(destinations);
+  const liveCount = await restoreRecords(store, {
+    destinations: liveDestinations,
+    trips: [],
+  });
+  const tripCounts = await mapSlices(
     trips,
-    batch =>
-      store.transact(transaction =>
-        mergeRecords(transaction, { destinations: [], trips: batch }),
-      ),
+    batch => restoreRecords(store, { destinations: [], trips: batch }),
     onProgress,
   );
-  return destinationCount + sumBy(results, result => result.tripCount);
+  const tombstoneCount = await restoreRecords(store, {
+    destinations: tombstones,
+    trips: [],
+  });
+  return liveCount + sum(tripCounts) + tombstoneCount;
 }
