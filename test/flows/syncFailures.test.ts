@@ -171,6 +171,14 @@ describe('another account', () => {
     expect(cloud.listRecords(OTHER_ACCOUNT_ID)).toEqual([]);
   });
 
+  it('receives nothing after corrupt settings were reset', async () => {
+    await phone.closeApp();
+    phone.recordStorage.values.set('settings', '{');
+    await switchAccount();
+    await phone.openApp();
+    expect(cloud.listRecords(OTHER_ACCOUNT_ID)).toEqual([]);
+  });
+
   it('receives nothing when it signs in during a push', async () => {
     runBeforeEachPush(
       phone,

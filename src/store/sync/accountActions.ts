@@ -37,7 +37,10 @@ export async function approveAccountIfImplied(
   if (transaction.getLocal('sync').accountId === accountId) {
     return;
   }
-  const { approvedAccountId } = transaction.getLocal('settings');
+  // Recovery can reset either slice.
+  const approvedAccountId =
+    transaction.getLocal('settings').approvedAccountId ??
+    transaction.getLocal('sync').accountId;
   if (
     approvedAccountId === null ||
     approvedAccountId === accountId ||
