@@ -190,3 +190,15 @@ describe('an unchanged plan', () => {
     expect(beforeWrite).not.toHaveBeenCalled();
   });
 });
+
+test('a failed permission read at launch cancels no reminder', async () => {
+  const phone = await openReminderPhone();
+  jest
+    .spyOn(phone.services.notifier, 'permission')
+    .mockRejectedValueOnce(new Error('Permission read failed'));
+  await phone.restartApp();
+  await updateOffice(phone, { name: 'Work' });
+  await phone.closeApp();
+  await phone.setTime('08:15');
+  expect(listDeliveryTimes(phone)).toEqual(['2027-01-11T08:15']);
+});

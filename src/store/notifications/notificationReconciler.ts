@@ -94,7 +94,13 @@ export function createNotificationReconciler(store: Store): Reconciler {
         return applyPlan(null);
       }
       isRefreshPending = false;
-      await refreshNotificationStatus(store);
+      try {
+        await refreshNotificationStatus(store);
+      } catch (error) {
+        // Planning with an unread permission would cancel every reminder.
+        isRefreshPending = true;
+        throw error;
+      }
       await requestMissingPermission();
       return applyPlan(await readPendingListing());
     },
