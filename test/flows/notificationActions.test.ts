@@ -6,6 +6,7 @@ import {
   listTrayTitles,
   openReminderPhone,
   pressTrayAction,
+  updateOffice,
 } from '../support/reminderPhone';
 import { arriveAt, leaveAt } from '../support/tripTaps';
 
@@ -40,6 +41,19 @@ test('Leave and Arrive record a whole trip with the app closed', async () => {
   ]);
 });
 
+test('Leave is saved when the system clock is corrected backwards after the press', async () => {
+  const phone = await openReminderPhone();
+  await phone.setTime('08:17:00');
+  await phone.getRuntime().handleNotificationResponse({
+    notificationId: listDeliveries(phone)[0].id,
+    action: 'leave',
+    respondedAt: parseTime('08:17:02'),
+  });
+  expect(await listNewTrips(phone)).toMatchObject([
+    { departAt: parseTime('08:17:00') },
+  ]);
+});
+
 test('a 23:30 reminder answered at 00:02 belongs to the same commute', async () => {
   const phone = await createClosedPhone({ office: { targetArrival: '00:15' } });
   await pressActionAt(phone, '2027-01-12T00:02', 'leave');
@@ -67,6 +81,17 @@ describe('Snooze', () => {
       '2027-01-11T08:21',
       '2027-01-11T08:28',
       '2027-01-12T08:15',
+    ]);
+  });
+
+  test('follows a target that moves later', async () => {
+    const phone = await openReminderPhone();
+    await pressActionAt(phone, '08:16', 'snooze');
+    await updateOffice(phone, { targetArrival: '11:00' });
+    await phone.setTime('10:30');
+    expect(listDeliveryTimes(phone)).toEqual([
+      '2027-01-11T08:15',
+      '2027-01-11T10:15',
     ]);
   });
 

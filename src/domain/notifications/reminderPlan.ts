@@ -108,9 +108,10 @@ export function planReminders(
 ): PlanItem[] {
   const createReminder = (commute: Commute): Reminder => ({
     commute,
-    fireAt:
-      snoozes[getReminderId(commute)] ??
+    fireAt: Math.max(
       getDueAt(commute) - commute.destination.reminderLeadMin * MINUTE_MS,
+      snoozes[getReminderId(commute)] ?? -Infinity,
+    ),
   });
   const remindersByDestination = digests
     .filter(digest => digest.destination.reminderOn)

@@ -107,7 +107,11 @@ export async function applyNotificationResponse(
   const response = resolveRetryResponse(receivedResponse);
   try {
     await store.transact(transaction =>
-      RESPONSE_HANDLERS[response.action](transaction, response),
+      RESPONSE_HANDLERS[response.action](transaction, {
+        ...response,
+        // The system can correct its clock between the press and this transaction.
+        respondedAt: Math.min(response.respondedAt, transaction.now),
+      }),
     );
   } catch (error) {
     const { id, fireAt, content } = createRetryNotification(
