@@ -5,8 +5,10 @@ import {
 } from '../../dev/recordBuilders';
 import { findActiveTrip } from '../../src/domain/trips/tripState';
 import { deleteDestination } from '../../src/store/actions/destinationActions';
+import { recordDeparture } from '../../src/store/actions/recordingActions';
+import { discardOpenTrip } from '../../src/store/actions/tripActions';
 import { listDeliveryTimes, openReminderPhone } from '../support/reminderPhone';
-import { leaveAt } from '../support/tripTaps';
+import { arriveAt, leaveAt } from '../support/tripTaps';
 import {
   createClosedPhone,
   enqueueTaps,
@@ -115,6 +117,39 @@ describe('Arrive on the widget', () => {
     expect(phone.getState().local.widget.unmatchedArrival).toBeNull();
   });
 
+  test('tapped twice opens no trip, although the button has become Leave', async () => {
+    const phone = await createClosedPhone();
+    await pressWidgetAt(phone, '08:10');
+    await pressWidgetAt(phone, '08:45:00');
+    await pressWidgetAt(phone, '08:45:01');
+    await phone.openApp();
+    expect(await listNewTrips(phone)).toMatchObject([{ status: 'closed' }]);
+  });
+
+  test('needs no departure once a backdated trip covers it', async () => {
+    const phone = await launchWithTaps([['arrive', '08:45']], '08:46');
+    await phone.runAction(transaction =>
+      recordDeparture(transaction, {
+        destinationId: OFFICE_ID,
+        departAt: parseTime('08:10'),
+        source: 'manual',
+      }),
+    );
+    await arriveAt(phone, '08:47');
+    expect(phone.getState().local.widget.unmatchedArrival).toBeNull();
+  });
+
+  test('still needs a departure after a later trip', async () => {
+    const phone = await launchWithTaps([
+      ['arrive', '08:15', gym.id],
+      ['depart', '08:20'],
+      ['arrive', '08:45'],
+    ]);
+    expect(phone.getState().local.widget.unmatchedArrival).toMatchObject({
+      destinationId: gym.id,
+    });
+  });
+
   test('from before the open trip began does not touch it', async () => {
     const phone = await openReminderPhone();
     const { trip } = await leaveAt(phone, '08:10');
@@ -198,4 +233,18 @@ describe('a bad request is logged and blocks nothing', () => {
       log: [expect.stringContaining(expectedReason)],
     });
   });
+});
+
+test('the widget drops a discarded trip after storage filled up during a publish', async () => {
+  const phone = await openReminderPhone();
+  const unsubscribe = phone.widgetHost.state.subscribe(() =>
+    phone.conditions.setState({ isStorageFull: true }),
+  );
+  const { trip } = await leaveAt(phone, '08:10');
+  unsubscribe();
+  phone.conditions.setState({ isStorageFull: false });
+
+  await phone.runAction(transaction => discardOpenTrip(transaction, trip.id));
+
+  expect(phone.widgetHost.getDisplay().mode).toBe('idle');
 });

@@ -7,9 +7,11 @@ import {
   type OpenTrip,
   type Trip,
 } from '../records/trip';
-import { HOUR_MS, type Instant } from '../time/units';
+import { HOUR_MS, MINUTE_MS, type Instant } from '../time/units';
 
 const FORGOTTEN_TRIP_AGE_MS = 6 * HOUR_MS;
+/** An Arrive this soon after a recorded arrival repeats it. */
+const REPEATED_ARRIVAL_WINDOW_MS = 10 * MINUTE_MS;
 
 /** The recent trips of all destinations, newest first. */
 export function listRecentTrips(digests: readonly DestinationDigest[]): Trip[] {
@@ -62,4 +64,12 @@ export function listClosedTripsForReview(
 
 export function isForgottenTrip(trip: OpenTrip, now: Instant): boolean {
   return now - trip.departAt > FORGOTTEN_TRIP_AGE_MS;
+}
+
+/** True when `trip` already accounts for an Arrive tap at `arriveAt`. */
+export function includesArrival(trip: ClosedTrip, arriveAt: Instant): boolean {
+  return (
+    trip.departAt <= arriveAt &&
+    arriveAt <= trip.arriveAt + REPEATED_ARRIVAL_WINDOW_MS
+  );
 }

@@ -1,7 +1,11 @@
 import type { ClosedTrip, OpenTrip } from '../../domain/records/trip';
 import type { Instant } from '../../domain/time/units';
 import { findOutliers } from '../../domain/trips/outliers';
-import { findActiveTrip, listRecentTrips } from '../../domain/trips/tripState';
+import {
+  findActiveTrip,
+  includesArrival,
+  listRecentTrips,
+} from '../../domain/trips/tripState';
 import { classifyTappedInterval } from '../../domain/trips/tripValidation';
 import type { Transaction } from '../transaction';
 import { requireDigest, requireTrip } from './lookups';
@@ -80,6 +84,13 @@ export function closeTrip(
     return { outcome: classification, trip: openTrip };
   }
   assertValidTimes(transaction, closedTrip);
+  const { unmatchedArrival } = transaction.getLocal('widget');
+  if (
+    unmatchedArrival &&
+    includesArrival(closedTrip, unmatchedArrival.arriveAt)
+  ) {
+    transaction.patchLocal('widget', { unmatchedArrival: null });
+  }
   let trip = putTripRevision(transaction, closedTrip);
   const outliers = findOutliers(
     requireDigest(transaction, trip.destinationId),

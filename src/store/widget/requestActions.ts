@@ -2,8 +2,12 @@ import { findDigest } from '../../domain/records/digest';
 import { isClosedTrip } from '../../domain/records/trip';
 import { formatClockTime, formatDate } from '../../domain/time/format';
 import { toLocalDateTime } from '../../domain/time/timeZone';
-import { MINUTE_MS, type Instant } from '../../domain/time/units';
-import { findActiveTrip, listRecentTrips } from '../../domain/trips/tripState';
+import { MINUTE_MS, SECOND_MS, type Instant } from '../../domain/time/units';
+import {
+  findActiveTrip,
+  includesArrival,
+  listRecentTrips,
+} from '../../domain/trips/tripState';
 import type { WidgetRequest } from '../../domain/widget/widgetRequest';
 import { logActivity } from '../actions/activityLog';
 import { closeTrip, recordDeparture } from '../actions/recordingActions';
@@ -13,13 +17,14 @@ import type { Transaction } from '../transaction';
 
 /** The system can correct its clock between the tap and this transaction. */
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
-/** An Arrive this soon after a recorded arrival repeats it. */
-const REPEATED_ARRIVAL_WINDOW_MS = 10 * MINUTE_MS;
+/** Arrive turns into Leave at once, so a double tap queues one of each. */
+const DOUBLE_TAP_WINDOW_MS = 3 * SECOND_MS;
 
 const DROP_REASONS = {
   futureTime: 'its time is in the future',
   deletedDestination: 'its destination has been deleted',
   alreadyOpen: 'that trip was already open',
+  doubleTap: 'it came straight after Arrive',
   noOpenTrip: 'no trip was open',
   tooShort: 'it came under a minute after Leave, so no trip was saved',
   tooLong: 'it came over 5 h after Leave. Enter the arrival time on Today',
@@ -31,8 +36,15 @@ function applyDeparture(
   destinationId: string,
   departAt: Instant,
 ): DropReason | null {
-  if (!findDigest(transaction.state.digests, destinationId)) {
+  const digest = findDigest(transaction.state.digests, destinationId);
+  if (!digest) {
     return 'deletedDestination';
+  }
+  const isDoubleTap = digest.recentTrips
+    .filter(isClosedTrip)
+    .some(trip => Math.abs(departAt - trip.arriveAt) <= DOUBLE_TAP_WINDOW_MS);
+  if (isDoubleTap) {
+    return 'doubleTap';
   }
   const { outcome } = recordDeparture(transaction, {
     destinationId,
@@ -50,11 +62,7 @@ function offerToAddDeparture(
   const { digests } = transaction.state;
   const isAlreadyRecorded = listRecentTrips(digests)
     .filter(isClosedTrip)
-    .some(
-      trip =>
-        trip.departAt <= arriveAt &&
-        arriveAt <= trip.arriveAt + REPEATED_ARRIVAL_WINDOW_MS,
-    );
+    .some(trip => includesArrival(trip, arriveAt));
   if (!isAlreadyRecorded && findDigest(digests, destinationId)) {
     transaction.patchLocal('widget', {
       unmatchedArrival: { destinationId, arriveAt },

@@ -30,6 +30,8 @@ export function createWidgetReconciler(store: Store): Reconciler {
   const { widgetHost } = store.services;
   /** Requests whose result is stored and that are still in the queue. */
   const appliedKeys = new Set<string>();
+  /** Differs from the stored hash after a failed write. */
+  let lastPublishedHash: string | undefined;
 
   async function applyQueuedRequests(): Promise<void> {
     const items = parseQueue(await widgetHost.readRequests());
@@ -48,17 +50,18 @@ export function createWidgetReconciler(store: Store): Reconciler {
     const keys = [...appliedKeys];
     const snapshot = selectSnapshot(state);
     const hash = hashSnapshot(snapshot);
-    const hasChanged = hash !== state.local.widget.publishedSnapshotHash;
+    const storedHash = state.local.widget.publishedSnapshotHash;
     // The widget overlays queued requests on its snapshot. Removing them before
     // publishing would make it revert to the state before the taps.
-    if (hasChanged || keys.length > 0) {
+    if (hash !== (lastPublishedHash ?? storedHash) || keys.length > 0) {
       await widgetHost.publishSnapshot(snapshot);
+      lastPublishedHash = hash;
     }
     if (keys.length > 0) {
       await widgetHost.removeRequests(keys);
       keys.forEach(key => appliedKeys.delete(key));
     }
-    if (hasChanged) {
+    if (hash !== storedHash) {
       await store.transact(transaction =>
         transaction.patchLocal('widget', { publishedSnapshotHash: hash }),
       );
