@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit/object/omit';
 import { deburr } from 'es-toolkit/string/deburr';
 import type { CsvRow } from './csvRows';
 import { parseDateTimeCell } from './dateTimeCell';
@@ -9,6 +10,7 @@ export type ColumnRole =
   | 'arrivalDate'
   | 'arrival'
   | 'duration'
+  | 'meridiem'
   | 'destination'
   | 'note'
   | 'excluded'
@@ -35,6 +37,8 @@ const MAX_COLUMN_COUNT = 100;
 
 const hasTime = (cell: string) =>
   typeof parseDateTimeCell(cell)?.timeMs === 'number';
+const hasTimeAfterMidnight = (cell: string) =>
+  (parseDateTimeCell(cell)?.timeMs ?? 0) > 0;
 const hasDate = (cell: string) => Boolean(parseDateTimeCell(cell)?.date);
 const isDuration = (cell: string) => parseDurationMinutes(cell) !== null;
 const isDurationOnly = (cell: string) => isDuration(cell) && !hasTime(cell);
@@ -42,21 +46,29 @@ const isName = (cell: string) => !isDuration(cell) && !parseDateTimeCell(cell);
 const isAnyValue = () => true;
 
 const START_PATTERN =
-  /\b(start\w*|begin\w*|began|depart\w*|dep|leav\w+|left|set (off|out)|abfahrt|debut|salida|inicio)\b|^(time )?(from|out|von)( time)?$/;
+  /\b(start\w*|begin\w*|began|depart\w*|dep|leav\w+|left|set (off|out)|abfahrt\w*|vertrek\w*|partenza|debut|salida|inicio)\b|^(time )?(from|out|von)( time)?$/;
 const END_PATTERN =
-  /\b(stop(ped|time)?|end(e|ed|ing|time|date)?|finish\w*|arriv\w+|arr|reached|got|ankunft|fin|llegada)\b|^(time )?(to|in|until|bis)( time)?$/;
+  /\b(stop(ped|time)?|end(e|ed|ing|time|date|zeit)?|finish\w*|arriv\w+|arr|reached|got|ankunft\w*|aankomst\w*|fin|llegada)\b|^(time )?(to|in|until|bis)( time)?$/;
 /** Plans and other measurements, which can resemble a trip's own columns. */
 const IGNORED_PATTERN =
-  /\b(planned|scheduled|target|expected|estimated?|predicted|average|avg|delay|late|wait(ing)?|id|km|miles?|mileage|odometer|distance)\b/;
+  /\b(planned|scheduled|target|expected|estimated?|predicted|average|avg|delay|late|wait(ing)?|id|km|miles?|mileage|odometer|distance|got up|(shift|work|class|meeting) (start|end|begin)s?|(start|end) (hour|minute))\b/;
+/** One part of a trip, or the time at which a form added the row. */
+const SECONDARY_PATTERN =
+  /\b(walk(ing)?|train|bus|tram|station|platform|moving|stopped (duration|min\w*)|min\w* stopped)\b|^timestamp$/;
 
 /** In order of precedence. A role takes one column, and a column one role. */
 const COLUMN_RULES: ColumnRule[] = [
   ['utcOffset', /\b(utc|gmt|zone) offset\b/, isAnyValue],
   ['excluded', /^excluded?\b/, isAnyValue],
+  ['meridiem', /\bam (or )?pm$/, isAnyValue],
   ['departure', START_PATTERN, hasTime],
   ['arrival', END_PATTERN, hasTime],
   ['arrivalDate', END_PATTERN, hasDate],
-  ['duration', /\b(duration|elapsed|dauer|duree|duracion)\b/, isDuration],
+  [
+    'duration',
+    /\b(duration|elapsed|dauer|fahrzeit|duree|duracion)\b/,
+    isDuration,
+  ],
   [
     'duration',
     /\b(travel|trip|journey|commute|drive|driving|ride|total) ?(time|min)/,
@@ -64,11 +76,12 @@ const COLUMN_RULES: ColumnRule[] = [
   ],
   ['duration', /\b(mins?|minut\w+|took|taken|time to|spent)\b/, isDuration],
   ['departure', /time|\b(when|zeit|uhrzeit|heure|hora)\b/, hasTime],
-  ['departure', /date|datum|fecha/, hasTime],
+  ['departure', /date|datum|fecha/, hasTimeAfterMidnight],
   ['date', START_PATTERN, hasDate],
-  ['date', /date|\b(day|when|datum|fecha)\b/, hasDate],
+  ['date', /date|\b(day|when|timestamp|datum|tag|jour|data|fecha)\b/, hasDate],
   ['duration', /\b(length|total|hours|hrs|seconds|secs)\b/, isDuration],
   ['duration', /\b(time|commute)\b/, isDurationOnly],
+  ['duration', /^(time|commute)$/, isDuration],
   ['destination', /\b(destinations?|dest|ziel|destino)\b/, isAnyValue],
   [
     'destination',
@@ -107,7 +120,7 @@ export function listColumns(headerRow: CsvRow, dataRows: CsvRow[]): Column[] {
 }
 
 /** Uses values as well as titles, since "To" can hold times or places. */
-export function assignColumnRoles(allColumns: Column[]): Columns {
+function matchColumnRules(allColumns: Column[]): Columns {
   const columns: Columns = {};
   let candidates = allColumns.filter(
     ({ header }) => !IGNORED_PATTERN.test(header),
@@ -130,4 +143,52 @@ export function assignColumnRoles(allColumns: Column[]): Columns {
     }
   }
   return columns;
+}
+
+function hasTripTimes({
+  date,
+  departure,
+  arrival,
+  duration,
+}: Columns): boolean {
+  const hasValues = (column?: Column) => Boolean(column?.samples.length);
+  const hasDates = hasValues(date) || Boolean(departure?.samples.some(hasDate));
+  return (
+    hasDates &&
+    hasValues(departure) &&
+    (hasValues(arrival) || hasValues(duration))
+  );
+}
+
+function isSecondaryColumn({ header, samples }: Column): boolean {
+  return SECONDARY_PATTERN.test(header) && !samples.every(isName);
+}
+
+/** True for "Left home, Minutes, Left work, Arrived home". */
+function isArrivalOfNextTrip(
+  { departure, duration, arrival }: Columns,
+  allColumns: Column[],
+): boolean {
+  if (!departure || !duration || !arrival || duration.index < departure.index) {
+    return false;
+  }
+  return allColumns
+    .filter(({ index }) => index > duration.index && index < arrival.index)
+    .some(
+      ({ header, samples }) =>
+        START_PATTERN.test(header) && samples.some(hasTime),
+    );
+}
+
+/** Secondary columns are used only when the others do not describe a trip. */
+export function assignColumnRoles(allColumns: Column[]): Columns {
+  const primaryColumns = matchColumnRules(
+    allColumns.filter(column => !isSecondaryColumn(column)),
+  );
+  const columns = hasTripTimes(primaryColumns)
+    ? primaryColumns
+    : matchColumnRules(allColumns);
+  return isArrivalOfNextTrip(columns, allColumns)
+    ? omit(columns, ['arrival'])
+    : columns;
 }

@@ -17,6 +17,8 @@ const MAX_CELL_LENGTH = 80;
 
 /** Spreadsheets count days from this date. */
 const SERIAL_EPOCH = '1899-12-30';
+/** The dates that spreadsheets attach to a time that has none. */
+const PLACEHOLDER_DATES = [SERIAL_EPOCH, '1899-12-31', '1900-01-01'];
 const SERIAL_PATTERN = /^([2-6]\d{4})(?:[.,](\d+))?$/;
 const SERIAL_DIGITS_FOR_SECONDS = 5;
 
@@ -66,6 +68,12 @@ function parseDateWithTime(text: string): DateTimeCell | null {
   const timeMs = parseTimeMs(timeText);
   if (date === null || timeMs === null) {
     return null;
+  }
+  if (
+    zone === undefined &&
+    PLACEHOLDER_DATES.includes(date.dayFirst ?? date.monthFirst ?? '')
+  ) {
+    return { date: null, timeMs, offset: null };
   }
   if (zone === undefined) {
     return { date, timeMs, offset: null };

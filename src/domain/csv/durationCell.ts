@@ -8,10 +8,13 @@ export interface DurationUnits {
   numberMs: number;
   /** Of the first part of a pair, such as 1:05. */
   pairMs: number;
+  /** True under a title such as "h.mm", where 1.05 is a pair. */
+  hasDecimalPairs?: boolean;
 }
 
 const NUMBER_PATTERN = /^-?\d*\.?\d+(?:e[+-]?\d+)?$/;
 const PAIR_PATTERN = /^(\d+):([0-5]\d)$/;
+const DECIMAL_PAIR_PATTERN = /^\d{1,2}\.\d{1,2}$/;
 const TRIPLE_PATTERN = /^(\d+):([0-5]\d):([0-5]\d(?:\.\d+)?)$/;
 /** "1h05", "25min", "1hr5mins30s" and ISO 8601's "pt25m", without spaces. */
 const LABELED_PATTERN =
@@ -37,10 +40,18 @@ export function detectDurationUnits(
   const isMinutesAndSeconds =
     /\b(mm ss|min sec)\b/.test(header.replace(/\bh+ mm/, '')) ||
     longPairs.length > pairs.length / 2;
-  return { numberMs, pairMs: isMinutesAndSeconds ? MINUTE_MS : HOUR_MS };
+  return {
+    numberMs,
+    pairMs: isMinutesAndSeconds ? MINUTE_MS : HOUR_MS,
+    hasDecimalPairs: /\bh+ mm\b/.test(header),
+  };
 }
 
 function parseDurationMs(text: string, units: DurationUnits): number {
+  if (units.hasDecimalPairs && DECIMAL_PAIR_PATTERN.test(text)) {
+    // A spreadsheet saves 1.30 as 1.3.
+    return parseDurationMs(Number(text).toFixed(2).replace('.', ':'), units);
+  }
   if (NUMBER_PATTERN.test(text)) {
     return Number(text) * units.numberMs;
   }

@@ -56,6 +56,11 @@ test.each([
   ['no data rows', 'date,start,stop\n', 'column names but no trips'],
   ['no header', '2026-08-14,8:00,8:20', 'No column of departure times'],
   ['no dates', 'start,stop\n8:00,8:20', 'No column of dates'],
+  [
+    'dates saved as midnight',
+    'date,minutes\n2026-08-14 00:00:00,20',
+    'No column of departure times',
+  ],
   ['no end', 'date,start\n2026-08-14,8:00', 'No column of arrival times'],
   ['binary content', 'PK\u0003\u0004\0\0', 'save it as “CSV UTF-8”'],
   [

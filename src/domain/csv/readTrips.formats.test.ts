@@ -34,6 +34,57 @@ test.each([
 });
 
 test.each([
+  ['Date,Shift start,Shift end,Departure,Arrival', '9:00,13:00,8:02,8:22'],
+  ['Date,Work starts,Left home,Arrived', '8:15,8:02,8:22'],
+  ['Date,Got up,Left,Arrived', '7:00,8:02,8:22'],
+  ['Date,Start hour,Start minute,Start time,Minutes', '8,2,8:02,20'],
+  ['Date,Start,Walk (min),Train (min),Total', '8:02,5,15,20'],
+  [
+    'Date,Start,Stopped duration,Moving duration,Total duration',
+    '8:02,5,15,20',
+  ],
+  [
+    'Date,Left,Arrived station,Train departed,Arrived office',
+    '8:02,8:07,8:10,8:22',
+  ],
+  ['Date,Timestamp,Time,Minutes', '2026-08-16 21:00:11,8:02,20'],
+  ['Date,Left home,Minutes,Left work,Arrived home', '8:02,20,12:30,12:55'],
+  [
+    'Date,Left home,Left work,Arrived work,Arrived home',
+    '8:02,12:30,8:22,12:55',
+  ],
+  ['Date,Train departure,Train arrival', '8:02,8:22'],
+  ['Date,Started,Stopped,Break minutes', '8:02,8:22,5'],
+  ['Date,Departure,Time', '8:02,0:20'],
+  ['Date,Start,End', '1899-12-30 08:02:00,1899-12-30 08:22:00'],
+  ['Date,Start,End', '1/1/1900 8:02,1/1/1900 8:22'],
+  ['Timestamp,Leave time,Arrive time', '8:02,8:22'],
+  ['Datum,Abfahrtszeit,Ankunftszeit', '8:02,8:22'],
+  ['Tag,Startzeit,Fahrzeit', '8:02,0:20'],
+  ['Datum,Vertrek,Aankomst', '8:02,8:22'],
+  ['Data,Partenza,Arrivo', '8:02,8:22'],
+  ['Jour,Heure de départ,Heure d’arrivée', '8h02,8h22'],
+])('finds the whole trip among the columns %s', async (header, cells) => {
+  const text = `${header}\n2026-08-14,${cells}`;
+  expect(await readTripSummaries(text)).toEqual(EXPECTED_TRIPS);
+});
+
+test.each([
+  ['8:10,AM,8:45', '08:10'],
+  ['11:40,AM,12:15', '11:40'],
+  ['12:10,AM,12:45', '00:10'],
+  ['12:40,PM,1:15', '12:40'],
+  ['5:10,PM,5:45', '17:10'],
+  ['17:10,PM,17:45', '17:10'],
+  ['11:40,p.m.,12:15', '23:40'],
+])('an AM/PM column makes %s depart at %s', async (cells, expectedTime) => {
+  const text = `Date,Start,AM/PM,End\n2026-08-14,${cells}`;
+  expect(await readTripSummaries(text)).toEqual([
+    `2026-08-14 ${expectedTime} 35`,
+  ]);
+});
+
+test.each([
   '2026/8/14',
   '20260814',
   '14.08.2026',
@@ -87,6 +138,7 @@ test.each([
   ['Duration', 'PT1H5M'],
   ['Duration (s)', '3900'],
   ['Hours', '1.08'],
+  ['Duration (h.mm)', '1.05'],
 ])('reads a "%s" of %s as 65 minutes', async (title, duration) => {
   const text = `start,${title}\n2026-08-14 08:02,${duration}`;
   expect(await readTripSummaries(text)).toEqual(['2026-08-14 08:02 65']);

@@ -6,7 +6,7 @@ import {
   toLocalDateTime,
   type TimeZone,
 } from '../time/timeZone';
-import { MINUTE_MS, type Instant } from '../time/units';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from '../time/units';
 import type { Column } from './columns';
 import type { CsvRow } from './csvRows';
 import type { DateOrder } from './dateCell';
@@ -32,6 +32,7 @@ interface Endpoint {
 }
 
 const UTC = createFixedTimeZone(0);
+const HALF_DAY_MS = 12 * HOUR_MS;
 const DATE_ORDER_LABELS = { dayFirst: 'day', monthFirst: 'month' };
 
 /** Returns null when the row has no time in `timeColumn`. */
@@ -79,6 +80,20 @@ function resolveInstant(
   return toInstant(wallClock, timeZone) + (timeMs % MINUTE_MS);
 }
 
+/** The start of the half day that `cell` names, in milliseconds since midnight. */
+function parseMeridiemMs(cell: string): number | null {
+  if (/^a\.?m?\.?$/i.test(cell)) {
+    return 0;
+  }
+  return /^p\.?m?\.?$/i.test(cell) ? HALF_DAY_MS : null;
+}
+
+/** The first reading of a 12-hour `timeMs` that is not before `earliestMs`. */
+function resolveTwelveHourTime(timeMs: number, earliestMs: number): number {
+  const halfDayCount = Math.ceil((earliestMs - timeMs) / HALF_DAY_MS);
+  return timeMs + halfDayCount * HALF_DAY_MS;
+}
+
 function readDurationMs(row: CsvRow, layout: Layout): number {
   const minutes = parseCell(
     row,
@@ -107,7 +122,17 @@ export function readRowTimes(
     timeZone,
   );
   const startZone = resolveZone(start.offset, rowZone);
-  const departAt = resolveInstant(start.date, start.timeMs, startZone);
+  const meridiemMs = parseCell(
+    row,
+    columns.meridiem,
+    parseMeridiemMs,
+    'AM or PM',
+  );
+  const startTimeMs =
+    meridiemMs === null
+      ? start.timeMs
+      : resolveTwelveHourTime(start.timeMs, meridiemMs);
+  const departAt = resolveInstant(start.date, startTimeMs, startZone);
   const localZone = start.offset === 'utc' ? rowZone : startZone;
   const utcOffsetMin = localZone.getOffsetMinutes(departAt);
 
@@ -121,10 +146,14 @@ export function readRowTimes(
     const arriveAt = departAt + readDurationMs(row, layout);
     return { departAt, arriveAt, utcOffsetMin };
   }
-  const crossesMidnight = end.timeMs < start.timeMs;
+  const endTimeMs =
+    meridiemMs === null
+      ? end.timeMs
+      : resolveTwelveHourTime(end.timeMs, startTimeMs) % DAY_MS;
+  const crossesMidnight = endTimeMs < startTimeMs;
   const arriveAt = resolveInstant(
     end.date ?? (crossesMidnight ? addDays(start.date, 1) : start.date),
-    end.timeMs,
+    endTimeMs,
     resolveZone(end.offset, startZone),
   );
   return { departAt, arriveAt, utcOffsetMin };
