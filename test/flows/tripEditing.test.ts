@@ -3,6 +3,7 @@ import {
   readTripDraft,
   saveTripDraft,
 } from '../../src/features/trips/model/tripEditActions';
+import { findOverlappingTrip } from '../../src/store/actions/tripActions';
 import { openTestPhone } from '../support/testPhone';
 
 const { buildDestination, buildOpenTrip, buildTrip } = createRecordBuilders();
@@ -73,3 +74,12 @@ test.each([
     });
   },
 );
+
+test('a past trip overlaps an open trip that departs in the same minute', async () => {
+  const openTrip = buildOpenTrip('08:10:30');
+  const { phone } = await openEditor(openTrip);
+  const overlappingTrip = await phone.runAction(transaction =>
+    findOverlappingTrip(transaction, buildTrip('08:10', 35)),
+  );
+  expect(overlappingTrip).toEqual(openTrip);
+});

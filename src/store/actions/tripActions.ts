@@ -4,7 +4,12 @@ import {
   type Trip,
   type TripInterval,
 } from '../../domain/records/trip';
-import { floorToMinute, HOUR_MS, type Instant } from '../../domain/time/units';
+import {
+  floorToMinute,
+  HOUR_MS,
+  MINUTE_MS,
+  type Instant,
+} from '../../domain/time/units';
 import { findOpenTrip } from '../../domain/trips/tripState';
 import type { Transaction } from '../transaction';
 import { requireDigest, requireTrip } from './lookups';
@@ -133,7 +138,7 @@ export async function findOverlappingTrip(
     const overlappingTrip = earlierTrips.find(
       trip =>
         trip.id !== ignoredTripId &&
-        floorToMinute(trip.arriveAt ?? trip.departAt) >
+        floorToMinute(trip.arriveAt ?? trip.departAt + MINUTE_MS) >
           floorToMinute(interval.departAt),
     );
     if (overlappingTrip) {
