@@ -2,6 +2,7 @@ import { createRecordBuilders } from '../../../dev/recordBuilders';
 import { createMemoryCloud } from '../../../dev/standIns/memoryCloud';
 import { createSeededRandom } from '../../../dev/standIns/seededRandom';
 import { MINUTE_MS } from '../../../src/domain/time/units';
+import { ValidationError } from '../../../src/store/actions/validationError';
 import { enableDetection } from '../../../src/store/location/detectionActions';
 import { createKillSwitch } from '../killSwitch';
 import { GYM, HOME, OFFICE } from '../pinnedDestinations';
@@ -104,8 +105,15 @@ async function runStep(simulation) {
     await phone.closeApp();
   }
   const hasFaulted = faults[faultName]?.reset() ?? false;
-  const hasUnexpectedError =
-    !hasFaulted && (error !== undefined || phone.loggedErrors.length > 0);
+  // A retried notification press is rightly refused after the clock is set back.
+  const unexpectedError =
+    error ??
+    phone.loggedErrors
+      .map(entry => entry.error)
+      .find(cause => !(cause instanceof ValidationError));
+  if (!hasFaulted && unexpectedError) {
+    throw unexpectedError;
+  }
   await (faultName === 'kill' || getRandom() < 0.5
     ? phone.restartApp()
     : phone.setTime(phone.clock.now()));
@@ -122,9 +130,6 @@ async function runStep(simulation) {
   const violatedNames = Object.keys(INVARIANTS).filter(
     name => !INVARIANTS[name](result),
   );
-  if (hasUnexpectedError) {
-    throw error ?? phone.loggedErrors[0].error;
-  }
   return {
     hasFaulted,
     violations: violatedNames.map(name => ({ name, operationName, faultName })),
