@@ -16,7 +16,7 @@ import {
 } from './notifications/notificationStatus';
 import { INITIAL_SYNC_STATUS, type SyncStatus } from './sync/syncStatus';
 
-export type LoadStatus = 'loading' | 'ready' | 'newerFormat' | 'unreadable';
+type LoadStatus = 'loading' | 'ready' | 'newerFormat' | 'unreadable';
 
 export interface AppState {
   loadStatus: LoadStatus;

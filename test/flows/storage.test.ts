@@ -128,7 +128,7 @@ describe('corrupt storage', () => {
     expect(phone.getState().digests[0].tripCount).toBe(remainingTrips.length);
   });
 
-  test('a truncated page is kept aside and reported', async () => {
+  test('a truncated page is quarantined and reported', async () => {
     const { phone, key, originalText } =
       await openWithCorruptKey(selectOldPage);
 

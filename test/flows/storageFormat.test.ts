@@ -21,7 +21,7 @@ describe('storage of format 1, with a journal that was not checkpointed', () => 
     await phone.openApp();
   });
 
-  test('opens with nothing set aside', () => {
+  test('opens with no quarantined document', () => {
     expect(phone.getState()).toMatchObject({
       loadStatus: 'ready',
       quarantineCount: 0,

@@ -139,7 +139,7 @@ export function findConnectingCommute(
   );
 }
 
-/** The day on which the user sets off: the day before for a 00:15 target. */
+/** The departure date of `commute`: the day before for a 00:15 target. */
 export function getDueDate(commute: Commute, timeZone: TimeZone): LocalDate {
   return toLocalDateTime(getDueAt(commute), timeZone).date;
 }

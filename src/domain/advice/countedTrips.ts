@@ -10,19 +10,31 @@ import {
   type Departure,
 } from './schedule';
 
-export type UncountedReason =
-  'open' | 'excluded' | 'beforeReset' | 'inactiveWeekday';
+type UncountedReason = 'open' | 'excluded' | 'beforeReset' | 'inactiveWeekday';
 
 /** Records are immutable, so a save computes only the changed trip's date. */
-const tripDatesByDestination = new WeakMap<Destination, WeakMap<Departure, LocalDate>>();
+const tripDatesByDestination = new WeakMap<
+  Destination,
+  WeakMap<Departure, LocalDate>
+>();
 
 /** Ignores one-day overrides, so that pruning them never alters statistics. */
 export function getTripDate(
   destination: Destination,
   departure: Departure,
 ): LocalDate {
-  const dates = getOrCompute(tripDatesByDestination, destination, () => new WeakMap<Departure, LocalDate>());
-  return getOrCompute(dates, departure, () => findNearestTarget(departure, date => getWeeklyTarget(destination, date)).date);
+  const dates = getOrCompute(
+    tripDatesByDestination,
+    destination,
+    () => new WeakMap<Departure, LocalDate>(),
+  );
+  return getOrCompute(
+    dates,
+    departure,
+    () =>
+      findNearestTarget(departure, date => getWeeklyTarget(destination, date))
+        .date,
+  );
 }
 
 /** Null when `trip` counts towards the estimate. */

@@ -23,7 +23,7 @@ export interface TrackRecord {
   onTimeCount: number;
 }
 
-export interface WeekdayDuration {
+interface WeekdayDuration {
   weekday: Weekday;
   tripCount: number;
   medianMinutes: number;

@@ -4,7 +4,7 @@ import type { CsvRow } from './csvRows';
 import { parseDateTimeCell } from './dateTimeCell';
 import { parseDurationMinutes } from './durationCell';
 
-export type ColumnRole =
+type ColumnRole =
   | 'date'
   | 'departure'
   | 'arrivalDate'

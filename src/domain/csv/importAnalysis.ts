@@ -6,7 +6,7 @@ import { floorToMinute, type Instant } from '../time/units';
 import { sortOldestFirst, type CsvTrip } from './csvTrip';
 import { getNameKey } from './textCell';
 
-export const MAX_DESTINATION_NAME_COUNT = 100;
+const MAX_DESTINATION_NAME_COUNT = 100;
 
 /**
  * The destination ids of stored trips by departure minute. Seconds are ignored

@@ -9,7 +9,7 @@ import { getNameKey } from './textCell';
 
 const DEFAULT_DESTINATION_NAME = 'Commute';
 
-export type NewDestination = Pick<Destination, 'name' | 'targetArrival'>;
+type NewDestination = Pick<Destination, 'name' | 'targetArrival'>;
 
 /** The destination of the rows that name none. */
 export type DestinationChoice = { destinationId: string } | NewDestination;

@@ -11,7 +11,7 @@ import { readTripRow } from './tripRow';
 
 export const MAX_CSV_MEGABYTES = 20;
 
-export interface ReadOptions extends Pick<RowContext, 'timeZone' | 'now'> {
+interface ReadOptions extends Pick<RowContext, 'timeZone' | 'now'> {
   /** Null derives the order from the file. */
   dateOrder: DateOrder | null;
 }

@@ -23,13 +23,13 @@ export const ledgerEntrySchema = z.object({
     'delivered',
     'cleared',
   ]),
-  /** The earliest time at which the system can deliver it unaided, if any. */
+  /** The earliest trigger time that the system may hold, if any. */
   fireAt: instantSchema.nullable(),
   text: z.string(),
   isSilent: z.boolean(),
 });
 
-export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
+type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
 /** What the app has asked of the system, by notification id. */
 export type Ledger = Record<string, LedgerEntry>;

@@ -19,7 +19,7 @@ const HORIZON_DAY_COUNT = 14;
 /** iOS keeps 64 pending notifications, and an overdue trip needs one. */
 const MAX_PENDING_REMINDER_COUNT = 63;
 
-export interface ReminderInputs {
+interface ReminderInputs {
   digests: readonly DestinationDigest[];
   /** The end of each snooze, by reminder id. */
   snoozes: Readonly<Record<string, Instant>>;

@@ -8,7 +8,7 @@ export const MIN_TRIP_MINUTES = 1;
 export const MAX_TRIP_MINUTES = 300;
 export const MAX_NOTE_LENGTH = 200;
 
-export const TRIP_SOURCES = ['manual', 'widget', 'detected', 'edited'] as const;
+const TRIP_SOURCES = ['manual', 'widget', 'detected', 'edited'] as const;
 export type TripSource = (typeof TRIP_SOURCES)[number];
 
 const REVIEW_REASONS = [
@@ -17,7 +17,7 @@ const REVIEW_REASONS = [
   'guessedDeparture',
   'missingArrival',
 ] as const;
-export type ReviewReason = (typeof REVIEW_REASONS)[number];
+type ReviewReason = (typeof REVIEW_REASONS)[number];
 
 interface TripBase extends VersionedRecord {
   destinationId: string;

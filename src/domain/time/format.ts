@@ -58,7 +58,7 @@ export function formatDate(date: LocalDate, today: LocalDate): string {
 }
 
 /** "Yesterday", "Today", "Tomorrow", a weekday of the coming week, or a date. */
-export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+function formatRelativeDate(date: LocalDate, today: LocalDate): string {
   const dayOffset = countDays(today, date);
   if (dayOffset === -1) {
     return 'Yesterday';

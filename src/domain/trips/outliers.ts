@@ -13,7 +13,7 @@ import {
 
 const MIN_EXCESS_MINUTES = 30;
 
-export interface Outlier {
+interface Outlier {
   trip: ClosedTrip;
   reason: 'tooLong' | 'tooShort';
 }
@@ -26,7 +26,7 @@ export function getOutlierThresholdMinutes(medianMinutes: number): number {
   );
 }
 
-/** Unconfirmed trips that look wrong once `closedTrip` joins the window. */
+/** The unconfirmed outliers of the window that includes `closedTrip`. */
 export function findOutliers(
   { destination, recentTrips }: DestinationDigest,
   closedTrip: ClosedTrip,

@@ -10,7 +10,7 @@ import { MINUTE_MS, type Instant } from '../time/units';
 export const DURATION_RANGE_MESSAGE =
   'Arrival must be 1 min–5 h after departure';
 
-export interface TripTimeError {
+interface TripTimeError {
   field: 'departure' | 'arrival';
   /** User-facing. */
   message: string;

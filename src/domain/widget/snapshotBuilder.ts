@@ -29,7 +29,7 @@ const TRIP_TIMEOUT_MS = (MAX_TRIP_MINUTES + 1) * MINUTE_MS;
 /** As `resumesAt`, it leaves the timeline where it is. */
 const EPOCH: Instant = 0;
 
-export interface SnapshotInputs {
+interface SnapshotInputs {
   digests: readonly DestinationDigest[];
   followsNextCommute: boolean;
   timeSettings: TimeSettings;

@@ -19,7 +19,7 @@ const TIMELINE_DAY_COUNT = 16;
 const RELATIVE_DATE_DAY_COUNT = 7;
 
 /** An interval in which neither the commute nor the wording of its day changes. */
-export interface TimelineInterval {
+interface TimelineInterval {
   startsAt: Instant;
   commute: Commute;
   /** False while a Leave is too early to count as this commute. */

@@ -9,7 +9,7 @@ import { reviseRecord } from '../../domain/records/revision';
 import type { Transaction } from '../transaction';
 import { requireDigest } from './lookups';
 
-export type DestinationPatch = Partial<
+type DestinationPatch = Partial<
   DestinationFields &
     Pick<Destination, 'dayOverrides' | 'pausedUntil' | 'estimateResetAt'>
 >;

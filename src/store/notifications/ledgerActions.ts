@@ -39,7 +39,7 @@ export function prepareNotifierCalls(
     transaction,
     recordScheduleIntents(ledger, diff.itemsToSchedule, now),
   );
-  // The system holds unknown ids after a damaged ledger was set aside.
+  // The system holds unknown ids after recovery resets a corrupt ledger.
   const unknownIds = [...(listing?.ids ?? [])].filter(id => !(id in ledger));
   const scheduledIds = diff.itemsToSchedule.map(item => item.id);
   return {

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../../services/subscription';
 import type { AppState } from '../appState';
 
-export interface ReconcilerTriggers {
+interface ReconcilerTriggers {
   /** Ingests and then runs every reconciler. */
   requestRefresh(): void;
   /** Runs this reconciler alone. */

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Store } from '../store';
 import type { Reconciler } from './reconciler';
 
-export interface ReconcilerRunner {
+interface ReconcilerRunner {
   /** Forces the next `runIfStale` to run. */
   invalidate(): void;
   runIfStale(): void;

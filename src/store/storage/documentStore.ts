@@ -12,7 +12,7 @@ import { CorruptDocumentError, StorageWriteError } from './errors';
 
 const CACHED_DOCUMENT_COUNT = 32;
 
-export interface DocumentStore extends DocumentReader {
+interface DocumentStore extends DocumentReader {
   /** Writes `batch` immediately, ahead of any staged batch. */
   writeBatch(batch: WriteBatch): Promise<void>;
   /** Replaces the staged batches. Reads see them before they are flushed. */

@@ -26,7 +26,7 @@ export const indexRootSchema = z.object({
   segments: rangeIndexSchema,
   recentTrips: z.array(tripSchema),
 });
-export type IndexRoot = z.infer<typeof indexRootSchema>;
+type IndexRoot = z.infer<typeof indexRootSchema>;
 
 export const EMPTY_INDEX_ROOT: IndexRoot = { segments: {}, recentTrips: [] };
 

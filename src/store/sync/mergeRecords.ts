@@ -13,7 +13,7 @@ import type { AppState } from '../appState';
 import type { PutOptions, Transaction } from '../transaction';
 
 /** The numbers of records that were new or replaced a stored version. */
-export interface MergeResult {
+interface MergeResult {
   destinationCount: number;
   tripCount: number;
 }

@@ -11,7 +11,7 @@ import { applyWidgetRequest } from './requestActions';
 /** Ids kept after removal, since the system can redeliver an interrupted tap. */
 const RETAINED_ID_COUNT = 20;
 
-export interface QueueItem {
+interface QueueItem {
   key: string;
   id: string;
   /** Undefined when the payload is malformed. */
