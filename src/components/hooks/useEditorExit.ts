@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import type { Action } from '../../store/store';
 import { useOverlays } from '../overlays/overlayState';
+import { useTapThroughGuard } from '../overlays/useTapThroughGuard';
 import { useActionRunner } from './useActionRunner';
 import { useSingleFlight } from './useSingleFlight';
 
@@ -11,8 +12,9 @@ export function useEditorExit(isDirty: boolean) {
   const { showDialog } = useOverlays();
   const runAction = useActionRunner();
   const runExclusive = useSingleFlight();
-  // Stays set after success: the screen accepts taps while it animates out.
-  const isClosing = useRef(false);
+  // `closing` is final: the screen stays mounted while it animates out.
+  const phase = useRef<'editing' | 'saving' | 'closing'>('editing');
+  useTapThroughGuard();
 
   async function confirmDiscard(): Promise<boolean> {
     const choice = await showDialog({
@@ -27,7 +29,11 @@ export function useEditorExit(isDirty: boolean) {
 
   usePreventRemove(isDirty, ({ data }) =>
     runExclusive(async () => {
-      if (isClosing.current || (await confirmDiscard())) {
+      // The form stays until the write settles, so a failure loses no input.
+      if (phase.current === 'saving') {
+        return;
+      }
+      if (phase.current === 'closing' || (await confirmDiscard())) {
         navigation.dispatch(data.action);
       }
     }),
@@ -35,25 +41,26 @@ export function useEditorExit(isDirty: boolean) {
 
   return {
     /** Runs `action` once, then closes. Resolves with whether it was saved. */
-    async saveAndClose(
-      action: Action<unknown>,
-      close = () => navigation.goBack(),
+    async saveAndClose<Result>(
+      action: Action<Result>,
+      close: (result: Result) => void = () => navigation.goBack(),
     ): Promise<boolean> {
-      if (isClosing.current) {
+      if (phase.current !== 'editing') {
         return false;
       }
-      isClosing.current = true;
-      const { isSaved } = await runAction(action);
-      isClosing.current = isSaved;
-      if (isSaved) {
-        close();
+      phase.current = 'saving';
+      const outcome = await runAction(action);
+      phase.current = outcome.isSaved ? 'closing' : 'editing';
+      // An unedited form can be left during the write.
+      if (outcome.isSaved && navigation.isFocused()) {
+        close(outcome.result);
       }
-      return isSaved;
+      return outcome.isSaved;
     },
     /** Calls `close` once, without asking about unsaved changes. */
     closeWithoutPrompt(close: () => void): void {
-      if (!isClosing.current) {
-        isClosing.current = true;
+      if (phase.current === 'editing') {
+        phase.current = 'closing';
         close();
       }
     },

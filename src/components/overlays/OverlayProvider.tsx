@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Dialog } from './Dialog';
 import { createOverlays, OverlaysContext } from './overlayState';
+import { TapBlocker } from './TapBlocker';
 import { ToastHost } from './ToastHost';
 
 /** Hides `children` from screen readers while an overlay covers them. */
@@ -26,7 +27,9 @@ function Layer({
 /** Stacks, from the bottom: the screens, sheets, the toast and dialogs. */
 export function OverlayProvider({ children }: PropsWithChildren) {
   const [overlays] = useState(createOverlays);
-  const { dialogs, toast, openSheetCount } = useStore(overlays.state);
+  const { dialogs, toast, openSheetCount, tapBlockId } = useStore(
+    overlays.state,
+  );
   const [dialog] = dialogs;
   return (
     <OverlaysContext value={overlays}>
@@ -40,6 +43,9 @@ export function OverlayProvider({ children }: PropsWithChildren) {
       </Layer>
       {dialog && (
         <Dialog key={dialog.id} {...dialog} onResolve={dialog.resolve} />
+      )}
+      {tapBlockId !== null && (
+        <TapBlocker key={tapBlockId} onExpire={overlays.unblockTaps} />
       )}
     </OverlaysContext>
   );

@@ -28,6 +28,8 @@ interface OverlayState {
   dialogs: QueuedDialog[];
   toast: (ToastOptions & { id: number }) | null;
   openSheetCount: number;
+  /** Null while taps are accepted. A new value restarts the timeout. */
+  tapBlockId: number | null;
 }
 
 export interface Overlays {
@@ -38,6 +40,8 @@ export interface Overlays {
   ): Promise<Choice | null>;
   showToast(options: ToastOptions): void;
   hideToast(): void;
+  blockTaps(): void;
+  unblockTaps(): void;
 }
 
 export function createOverlays(): Overlays {
@@ -45,6 +49,7 @@ export function createOverlays(): Overlays {
     dialogs: [],
     toast: null,
     openSheetCount: 0,
+    tapBlockId: null,
   }));
   let nextId = 0;
   return {
@@ -69,6 +74,8 @@ export function createOverlays(): Overlays {
     showToast: options =>
       state.setState({ toast: { ...options, id: nextId++ } }),
     hideToast: () => state.setState({ toast: null }),
+    blockTaps: () => state.setState({ tapBlockId: nextId++ }),
+    unblockTaps: () => state.setState({ tapBlockId: null }),
   };
 }
 

@@ -1,10 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useAnnouncement } from '../useAnnouncement';
+import { useTapThroughGuard } from './useTapThroughGuard';
 
 /** Announces `title`, hides the keyboard and maps Android's back to `onClose`. */
 export function useModalBehavior(title: string, onClose: () => void): void {
   useAnnouncement(title);
+  useTapThroughGuard();
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
