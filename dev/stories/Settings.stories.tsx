@@ -1,15 +1,20 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { action } from 'storybook/actions';
 import licenses from '../../src/features/settings/about/licenses.json';
+import { DataSectionView } from '../../src/features/settings/data/DataSection.view';
+import { RemindersSectionView } from '../../src/features/settings/reminders/RemindersSection.view';
 import { AboutScreenView } from '../../src/features/settings/screens/AboutScreen.view';
 import { SettingsScreenView } from '../../src/features/settings/screens/SettingsScreen.view';
 import { PlaceholderBanner } from '../standIns/placeholderAdSlot';
+import dataMeta from './DataSection.stories';
+import remindersMeta from './RemindersSection.stories';
 
 const meta = {
   title: 'Settings/Screen',
   component: SettingsScreenView,
   args: {
-    children: null,
+    commuteSections: <RemindersSectionView {...remindersMeta.args} />,
+    dataSections: <DataSectionView {...dataMeta.args} />,
     appVersion: '1.0.0',
     banner: null,
     onOpenAdPrivacy: null,

@@ -89,7 +89,7 @@ test.describe('Settings', () => {
   });
 
   test('says when no destination has a reminder', async ({ app }) => {
-    await app.expectText(/^No destination has a reminder yet/);
+    await app.expectText('None yet. Edit a destination to add one.');
   });
 
   test('shows a denied permission until it is allowed', async ({ app }) => {

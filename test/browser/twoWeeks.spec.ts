@@ -122,8 +122,8 @@ test('a parent with school, office and home', async ({ app }) => {
   await addRemindedDestination(app, 'Office', '09:00', 35);
   await addRemindedDestination(app, 'Home', '18:00', 40);
   await app.openTab('Settings');
-  await app.getSwitch('Follow the next commute').click();
-  await expect(app.getSwitch('Follow the next commute')).toBeChecked();
+  await app.getSwitch('Next commute on widget').click();
+  await expect(app.getSwitch('Next commute on widget')).toBeChecked();
   const week = [true, true, true, true, true, false, false];
 
   for (const [dayIndex, isWorkingDay] of [...week, ...week].entries()) {

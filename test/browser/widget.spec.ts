@@ -40,6 +40,6 @@ test('a setting makes it follow the commute that is due next', async ({
   await app.addDestination('Home', '18:00');
   await expect(app.widget).toContainText('Office');
   await app.openTab('Settings');
-  await app.getSwitch('Follow the next commute').click();
+  await app.getSwitch('Next commute on widget').click();
   await expect(app.widget).toContainText('Home');
 });

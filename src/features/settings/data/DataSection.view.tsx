@@ -1,5 +1,4 @@
 import { RowCard } from '../../../components/Card';
-import { Section } from '../../../components/Section';
 import type { DataTaskName, TaskControls } from './dataTasks';
 import { TaskRowView } from './TaskRow.view';
 
@@ -13,7 +12,7 @@ export function DataSectionView({
   ...controls
 }: DataSectionViewProps) {
   return (
-    <Section title="Your data">
+    <>
       <RowCard>
         <TaskRowView {...controls} taskName="pickImport" />
         {lastImportSummary !== null && (
@@ -30,6 +29,6 @@ export function DataSectionView({
         <TaskRowView {...controls} taskName="createBackup" />
         <TaskRowView {...controls} taskName="restoreBackup" />
       </RowCard>
-    </Section>
+    </>
   );
 }

@@ -1,11 +1,8 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import { StyleSheet } from 'react-native';
 import { RowCard } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
+import { NoteRow } from '../../../components/rows/NoteRow';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
-import { Section } from '../../../components/Section';
-import { Text } from '../../../components/Text';
-import { SPACING } from '../../../theme/tokens';
 
 interface DetectionSectionViewProps {
   isOn: boolean;
@@ -37,7 +34,7 @@ export function DetectionSectionView({
 }: DetectionSectionViewProps) {
   const clearAction = { label: 'Not now', onPress: onClearOffReason };
   return (
-    <Section title="Detection">
+    <>
       <RowCard>
         <SwitchRow
           icon={faLocationDot}
@@ -48,11 +45,11 @@ export function DetectionSectionView({
         />
         {/* A reason replaces this text, so that it is visible on a small phone. */}
         {offReason === null && (
-          <Text variant="note" color="textSecondary" style={styles.explanation}>
+          <NoteRow>
             Uses your location, even with Leeway closed, so it needs the
             “Always” permission. Your route is never tracked, and no trip is
             recorded until you save it.
-          </Text>
+          </NoteRow>
         )}
       </RowCard>
       {offReason === 'noPins' && (
@@ -104,10 +101,6 @@ export function DetectionSectionView({
           message={`Your soonest commutes come first. Not watched for now: ${omittedNames.join(', ')}.`}
         />
       )}
-    </Section>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  explanation: { paddingVertical: SPACING.sm },
-});

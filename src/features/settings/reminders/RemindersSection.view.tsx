@@ -4,7 +4,6 @@ import { RowCard } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { RowLayout } from '../../../components/rows/RowLayout';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
-import { Section } from '../../../components/Section';
 import { MIN_TRIPS_FOR_ESTIMATE } from '../../../domain/advice/estimate';
 import { formatCount } from '../../../domain/formatCount';
 import type {
@@ -31,7 +30,7 @@ function getDescription(isOn: boolean, destinationCount: number): string {
     return 'Off for every destination';
   }
   return destinationCount === 0
-    ? 'No destination has a reminder yet. Edit a destination to turn one on.'
+    ? 'None yet. Edit a destination to add one.'
     : `On for ${formatCount(destinationCount, 'destination')}`;
 }
 
@@ -49,7 +48,7 @@ export function RemindersSectionView({
   const hasReminders = isOn && destinationCount > 0;
   const showsExactAlarms = isOn && permission !== 'denied';
   return (
-    <Section title="Notifications">
+    <>
       <RowCard>
         <SwitchRow
           icon={faBell}
@@ -105,6 +104,6 @@ export function RemindersSectionView({
           message={`A reminder starts once its destination has ${MIN_TRIPS_FOR_ESTIMATE} trips or an estimate.`}
         />
       )}
-    </Section>
+    </>
   );
 }

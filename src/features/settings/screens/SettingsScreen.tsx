@@ -14,6 +14,19 @@ export function SettingsScreen() {
   const { Banner, showPrivacyChoices } = useAdBanner();
   return (
     <SettingsScreenView
+      commuteSections={
+        <>
+          <RemindersSection />
+          <DetectionSection />
+          <WidgetSection />
+        </>
+      }
+      dataSections={
+        <>
+          <SyncSection />
+          <DataSection />
+        </>
+      }
       appVersion={appVersion}
       banner={Banner && <Banner />}
       onOpenAdPrivacy={showPrivacyChoices}
@@ -23,12 +36,6 @@ export function SettingsScreen() {
           params: { screen: 'About' },
         })
       }
-    >
-      <RemindersSection />
-      <DetectionSection />
-      <WidgetSection />
-      <SyncSection />
-      <DataSection />
-    </SettingsScreenView>
+    />
   );
 }

@@ -11,8 +11,8 @@ import { Section } from '../../../components/Section';
 import { SECTION_GAP, styles } from './SettingsScreen.styles';
 
 export interface SettingsScreenViewProps {
-  /** The feature sections. */
-  children: ReactNode;
+  commuteSections: ReactNode;
+  dataSections: ReactNode;
   appVersion: string;
   banner: ReactNode;
   /** Null where no consent form is required. */
@@ -21,7 +21,8 @@ export interface SettingsScreenViewProps {
 }
 
 export function SettingsScreenView({
-  children,
+  commuteSections,
+  dataSections,
   appVersion,
   banner,
   onOpenAdPrivacy,
@@ -31,24 +32,23 @@ export function SettingsScreenView({
     <Screen>
       <ScreenHeader title="Settings" />
       <ScrollBody gap={SECTION_GAP}>
-        {children}
-        <Section title="Leeway">
-          <RowCard>
-            {onOpenAdPrivacy && (
-              <ActionRow
-                icon={faShieldHalved}
-                title="Ad privacy choices"
-                onPress={onOpenAdPrivacy}
-              />
-            )}
+        <Section title="Your commute">{commuteSections}</Section>
+        <Section title="Your data">{dataSections}</Section>
+        <RowCard>
+          {onOpenAdPrivacy && (
             <ActionRow
-              icon={faCircleInfo}
-              title="About"
-              description={`Version ${appVersion}, privacy, licences`}
-              onPress={onOpenAbout}
+              icon={faShieldHalved}
+              title="Ad privacy choices"
+              onPress={onOpenAdPrivacy}
             />
-          </RowCard>
-        </Section>
+          )}
+          <ActionRow
+            icon={faCircleInfo}
+            title="About"
+            description={`Version ${appVersion}, privacy, licences`}
+            onPress={onOpenAbout}
+          />
+        </RowCard>
         {banner && <View style={styles.banner}>{banner}</View>}
       </ScrollBody>
     </Screen>

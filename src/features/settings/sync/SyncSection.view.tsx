@@ -8,7 +8,6 @@ import { RowCard } from '../../../components/Card';
 import type { IconDefinition } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { RowLayout } from '../../../components/rows/RowLayout';
-import { Section } from '../../../components/Section';
 import type { Instant } from '../../../domain/time/units';
 import { ActivityLogView, type ActivityItem } from './ActivityLog.view';
 import {
@@ -46,7 +45,7 @@ export function SyncSectionView({
   onApproveUpload,
 }: SyncSectionViewProps) {
   return (
-    <Section title="Sync">
+    <>
       <RowCard>
         <RowLayout
           icon={PHASE_ICONS[phase]}
@@ -61,6 +60,6 @@ export function SyncSectionView({
         />
       )}
       {activity.length > 0 && <ActivityLogView items={activity} />}
-    </Section>
+    </>
   );
 }

@@ -1,8 +1,7 @@
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { RowCard } from '../../../components/Card';
+import { NoteRow } from '../../../components/rows/NoteRow';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
-import { Section } from '../../../components/Section';
-import { Text } from '../../../components/Text';
 
 export interface WidgetSectionViewProps {
   followsNextCommute: boolean;
@@ -20,20 +19,18 @@ export function WidgetSectionView({
     ? 'Shows whichever is due next'
     : `Always shows ${defaultDestinationName ?? 'your default destination'}`;
   return (
-    <Section title="Widget">
-      <RowCard>
-        <SwitchRow
-          icon={faRoute}
-          title="Follow the next commute"
-          description={description}
-          value={followsNextCommute}
-          onChange={onToggle}
-        />
-      </RowCard>
-      <Text variant="note" color="textSecondary">
-        To add the widget, touch and hold your home screen, open the list of
-        widgets and choose Leeway.
-      </Text>
-    </Section>
+    <RowCard>
+      <SwitchRow
+        icon={faRoute}
+        title="Next commute on widget"
+        description={description}
+        value={followsNextCommute}
+        onChange={onToggle}
+      />
+      <NoteRow>
+        To add the widget, touch and hold your home screen, open the widgets and
+        choose Leeway.
+      </NoteRow>
+    </RowCard>
   );
 }
