@@ -64,6 +64,7 @@ const meta = {
     fileName: 'commutes.csv',
     model: buildModel([officeGroup]),
     unnamedTripCount: 0,
+    hasNamedTrips: true,
     destinations: [{ id: OFFICE_ID, name: 'Office' }],
     form,
     uses24HourClock: true,
@@ -84,6 +85,7 @@ export const NamedDestinations: Story = {
 export const DestinationChoice: Story = {
   args: {
     unnamedTripCount: 7,
+    hasNamedTrips: false,
     form: { ...form, values: { ...form.values, selection: OFFICE_ID } },
     onChangeDateOrder: action('change date order'),
   },
@@ -91,6 +93,7 @@ export const DestinationChoice: Story = {
 export const FirstDestination: Story = {
   args: {
     unnamedTripCount: 7,
+    hasNamedTrips: false,
     destinations: [],
     model: buildModel([newGroup]),
   },
@@ -98,6 +101,7 @@ export const FirstDestination: Story = {
 export const MissingName: Story = {
   args: {
     unnamedTripCount: 7,
+    hasNamedTrips: false,
     model: buildModel([{ ...newGroup, name: '' }]),
     form: {
       ...form,

@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import { AppDriver } from './support/appDriver';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 const SPREADSHEET = [
   'My commute',
@@ -52,6 +52,13 @@ test('the preview lists a skipped row with its line and reason', async ({
   await pickFile(app, 'Import trips', 'log.csv', SPREADSHEET);
   await app.expectText('Line 6');
   await app.expectText('No arrival time or duration');
+});
+
+test('the preview shows the chosen destination once', async ({ app }) => {
+  await app.addDestination('Office', '09:00');
+  await pickFile(app, 'Import trips', 'log.csv', SPREADSHEET);
+  await app.expectText('3 trips to add');
+  await expect(app.getText('Office')).toHaveCount(1);
 });
 
 test('a new destination needs a name', async ({ app }) => {

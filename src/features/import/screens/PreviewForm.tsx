@@ -47,6 +47,7 @@ export function PreviewForm({ preview, ...viewProps }: PreviewFormProps) {
       {...viewProps}
       model={model}
       unnamedTripCount={analysis.unnamedTrips.length}
+      hasNamedTrips={analysis.namedTrips.size > 0}
       destinations={destinations}
       form={form}
       uses24HourClock={timeSettings.uses24HourClock}

@@ -26,6 +26,8 @@ export interface PreviewFormViewProps extends DestinationChooserViewProps {
   model: PreviewModel;
   /** Trips whose row names no destination. */
   unnamedTripCount: number;
+  /** False when the chooser alone decides where the trips go. */
+  hasNamedTrips: boolean;
   /** Null unless the import is running. */
   progress: Progress | null;
   /** Null when the file settled the date order. */
@@ -36,7 +38,7 @@ export interface PreviewFormViewProps extends DestinationChooserViewProps {
 }
 
 function DestinationSection(props: PreviewFormViewProps) {
-  const { model, unnamedTripCount } = props;
+  const { model, unnamedTripCount, hasNamedTrips } = props;
   return (
     <Section title="Where they go">
       {unnamedTripCount > 0 && (
@@ -48,7 +50,7 @@ function DestinationSection(props: PreviewFormViewProps) {
           <DestinationChooserView {...props} />
         </>
       )}
-      {model.destinationRows.length > 0 && (
+      {hasNamedTrips && model.destinationRows.length > 0 && (
         <RowCard>
           {model.destinationRows.map(({ isNew, ...content }, index) => (
             <RowLayout key={index} {...content}>
