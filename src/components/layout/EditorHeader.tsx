@@ -6,16 +6,22 @@ import { ScreenHeader } from './ScreenHeader';
 
 interface EditorHeaderProps {
   title: string;
+  saveLabel?: string;
   onBack(): void;
   onSave(): void;
 }
 
-export function EditorHeader({ title, onBack, onSave }: EditorHeaderProps) {
+export function EditorHeader({
+  title,
+  saveLabel = 'Save',
+  onBack,
+  onSave,
+}: EditorHeaderProps) {
   return (
     <ScreenHeader title={title} onBack={onBack}>
       <Touchable onPress={() => onSave()} style={styles.save}>
         <Text variant="headerTitle" color="accent">
-          Save
+          {saveLabel}
         </Text>
       </Touchable>
     </ScreenHeader>

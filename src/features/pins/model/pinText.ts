@@ -34,7 +34,7 @@ export function getMapHint(state: EditorState): string {
 export function getPrivacyNote(hasRouting: boolean): string {
   return hasRouting
     ? 'For a travel time, both pins are sent to your phone maker’s routing service, never to us.'
-    : 'Your pins are shared with nobody: they stay on this phone and in your own backup. With no routing service here, they are used for detection only.';
+    : 'Your pins are shared with nobody. On this phone they are used for arrival detection only.';
 }
 
 /** Spoken by the screen reader, which cannot see the map change. */

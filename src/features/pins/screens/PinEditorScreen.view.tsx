@@ -1,9 +1,8 @@
 import type { ComponentType } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../../components/Button';
+import { EditorHeader } from '../../../components/layout/EditorHeader';
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -71,9 +70,12 @@ export function PinEditorScreenView({
   const hint = <Text variant="caption">{getMapHint(state)}</Text>;
   return (
     <Screen surface="card">
-      <ScreenHeader title="Pins" onBack={onBack}>
-        <Button variant="link" label="Done" onPress={onDone} />
-      </ScreenHeader>
+      <EditorHeader
+        title="Pins"
+        saveLabel="Done"
+        onBack={onBack}
+        onSave={onDone}
+      />
       {/* On iOS the keyboard would cover the whole panel. `Screen` pads Android. */}
       <KeyboardAvoidingView
         behavior={Platform.OS === 'ios' ? 'padding' : undefined}
