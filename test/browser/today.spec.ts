@@ -149,6 +149,60 @@ test.describe('with sample trips', () => {
     });
   }
 
+  test('a destination added from the picker is selected', async ({ app }) => {
+    await app.pressButton(/^Destination /);
+    await app.pressButton('Add destination');
+    await app.getField('Name').fill('Gym');
+    await app.getField('Target arrival').fill('18:00');
+    await app.pressButton('Save');
+
+    await expect(app.getButton('Destination Gym')).toBeVisible();
+  });
+
+  test('"Not today" names the skipped destination', async ({ app }) => {
+    await app.pressButton('Change plans');
+    await app.pressButton('Not today');
+
+    await app.expectText('Trip to Office skipped');
+  });
+
+  test('a pause names the destination and the first day back', async ({
+    app,
+  }) => {
+    await app.pressButton('Change plans');
+    await app.pressButton('Pause until…');
+    await app.pressButton('Pause');
+
+    await app.expectText('Office paused until Mon 18 Jan');
+  });
+
+  test('Leave on the widget closes the time-adjust sheet', async ({ app }) => {
+    await app.pressButton('Left earlier?');
+    await app.pressButton('15 minutes earlier');
+    await app.widget.getByRole('button', { name: 'Leave' }).click();
+
+    await expect(app.phone.getByRole('dialog')).toHaveCount(0);
+  });
+
+  test('a new question scrolls into view at 360x640', async ({ app, page }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    await page.goto('/?bare');
+    await app.recordTrip('08:10', '12:10');
+
+    await expect(app.getButton('Count it')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('Leave needs no scrolling at 320x568 with 200% text', async ({
+    app,
+    page,
+  }) => {
+    await app.selectPanelOption('Text size', '200%');
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.goto('/?bare');
+
+    await expect(app.getButton('Leave')).toBeInViewport({ ratio: 1 });
+  });
+
   test('the decision fits 360x640 without scrolling', async ({ app, page }) => {
     await app.setTime('08:30');
     await page.setViewportSize({ width: 360, height: 640 });

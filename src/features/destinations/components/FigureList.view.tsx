@@ -24,5 +24,5 @@ export function FigureListView({ figures }: { figures: Figure[] }) {
 
 const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.s },
-  figure: { minWidth: '33%', maxWidth: '100%', paddingRight: SPACING.sm },
+  figure: { minWidth: '33%', maxWidth: '100%', paddingRight: SPACING.ml },
 });

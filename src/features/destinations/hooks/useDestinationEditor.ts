@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useCloseOnDelete } from '../../../components/hooks/useCloseOnDelete';
 import { useEditorExit } from '../../../components/hooks/useEditorExit';
@@ -7,6 +8,7 @@ import { useOverlays } from '../../../components/overlays/overlayState';
 import { pickChangedFields } from '../../../domain/records/changedFields';
 import {
   createDefaultFields,
+  type Destination,
   type DestinationFields,
 } from '../../../domain/records/destination';
 import {
@@ -34,6 +36,8 @@ export type DestinationEditorParams = {
   destinationId?: string;
   /** Prefills a new destination as the way back from this one. */
   returnFromId?: string;
+  /** Selects the new destination on Today once it is saved. */
+  selectsOnToday?: boolean;
 };
 
 function getInitialFields(
@@ -53,6 +57,7 @@ function getInitialFields(
 }
 
 export function useDestinationEditor(params: DestinationEditorParams) {
+  const navigation = useNavigation();
   const { showDialog } = useOverlays();
   const runExclusive = useSingleFlight();
   const today = useToday();
@@ -91,9 +96,27 @@ export function useDestinationEditor(params: DestinationEditorParams) {
     });
   }
 
+  function closeAfterAdding({ id }: Destination): void {
+    if (params.selectsOnToday) {
+      navigation.navigate(
+        'Tabs',
+        {
+          screen: 'TodayTab',
+          params: { screen: 'Today', params: { addedDestinationId: id } },
+        },
+        { pop: true },
+      );
+    } else {
+      navigation.goBack();
+    }
+  }
+
   const submitForm = handleSubmit(fields =>
     destinationId === undefined
-      ? exit.saveAndClose(transaction => addDestination(transaction, fields))
+      ? exit.saveAndClose(
+          transaction => addDestination(transaction, fields),
+          closeAfterAdding,
+        )
       : saveChanges(destinationId, fields),
   );
 

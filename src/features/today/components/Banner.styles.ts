@@ -30,7 +30,8 @@ export const useBannerStyles = createStyles(({ colors }) => ({
     width: 44,
     height: 8,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.bannerInset,
+    backgroundColor: colors.onFill,
+    opacity: 0.3,
   },
-  completedStep: { backgroundColor: colors.onFill },
+  completedStep: { opacity: 1 },
 }));

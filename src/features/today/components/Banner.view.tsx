@@ -15,6 +15,7 @@ import type {
   TripBanner,
 } from '../model/bannerModel';
 import { useBannerStyles } from './Banner.styles';
+import { ClockFigureView } from './ClockFigure.view';
 
 export interface BannerViewProps {
   banner: BannerModel;
@@ -45,18 +46,12 @@ function Suggestion({
   onOpenSource(): void;
 }) {
   const styles = useBannerStyles();
-  const [digits, dayPeriod] = banner.leaveTime.split(' ');
   return (
     <>
       <Text color="onFillSecondary" align="center">
         {banner.caption}
       </Text>
-      <Text variant="display" color="onFill" style={styles.figure}>
-        {digits}
-        {dayPeriod !== undefined && (
-          <Text variant="displayUnit" color="onFill">{` ${dayPeriod}`}</Text>
-        )}
-      </Text>
+      <ClockFigureView clockTime={banner.leaveTime} color="onFill" />
       {banner.countdown !== null && (
         <Pill text={banner.countdown} isUrgent={banner.isDue} />
       )}

@@ -2,6 +2,7 @@ import { createStyles } from '../../../theme/createStyles';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 
 const CARD_OVERLAP = SPACING.ml;
+const CARD_GAP = 10;
 
 export const useStyles = createStyles(({ colors }) => ({
   statusBarFill: { backgroundColor: colors.banner },
@@ -38,8 +39,13 @@ export const useStyles = createStyles(({ colors }) => ({
   body: {
     marginTop: -CARD_OVERLAP,
     paddingHorizontal: SPACING.m,
-    paddingBottom: SPACING.m,
-    gap: 10,
+    paddingBottom: CARD_GAP,
+  },
+  // No vertical padding: the height is 0 without notices.
+  notices: {
+    paddingHorizontal: SPACING.m,
+    marginBottom: SPACING.m - CARD_GAP,
+    gap: CARD_GAP,
   },
   card: {
     gap: 0,

@@ -1,4 +1,8 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { formatDate } from '../../../domain/time/format';
@@ -18,7 +22,9 @@ import { UnmatchedArrivalOffer } from '../notices/UnmatchedArrivalOffer';
 import { TodaySheets } from '../sheets/TodaySheets';
 import { TodayScreenView, type TodaySheet } from './TodayScreen.view';
 
-export function TodayScreen() {
+export function TodayScreen({
+  route,
+}: StaticScreenProps<{ addedDestinationId: string } | undefined>) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { clock } = useStore().services;
@@ -41,6 +47,12 @@ export function TodayScreen() {
     () => setSelectedId(null),
     [activeTripId, isForeground, time.today],
   );
+
+  const addedDestinationId = route.params?.addedDestinationId ?? null;
+  useEffect(() => setSelectedId(addedDestinationId), [addedDestinationId]);
+
+  // The widget, a notification or sync can start or end a trip under a sheet.
+  useEffect(() => setSheet(null), [activeTripId]);
 
   function recordAt(instant: Instant): void {
     if (model?.banner.kind === 'trip') {

@@ -9,9 +9,11 @@ import { DividedList } from '../../../components/DividedList';
 import { Screen } from '../../../components/layout/Screen';
 import { ActionRow } from '../../../components/rows/ActionRow';
 import { Text } from '../../../components/Text';
+import { useTheme } from '../../../theme/theme';
 import { BannerView, type BannerViewProps } from '../components/Banner.view';
 import { RecordButtonView } from '../components/RecordButton.view';
 import { WelcomeHeadline, WelcomeSteps } from '../components/Welcome.view';
+import { useNoticeLayout } from '../hooks/useNoticeLayout';
 import type { TodayModel } from '../model/todayModel';
 import { useStyles } from './TodayScreen.styles';
 
@@ -41,8 +43,19 @@ function CommuteControls({
 >) {
   const styles = useStyles();
   const isTravelling = model.banner.kind === 'trip';
+  const { hasLargeText } = useTheme();
+  const recordButton = (
+    <RecordButtonView
+      isTravelling={isTravelling}
+      isLocked={isLocked}
+      onPress={onRecord}
+      onLongPress={() => onOpenSheet('timeAdjust')}
+    />
+  );
   return (
     <>
+      {/* With large text, the rows would push the button off the screen. */}
+      {hasLargeText && recordButton}
       <DividedList>
         <ActionRow
           icon={faLocationDot}
@@ -58,12 +71,7 @@ function CommuteControls({
           onPress={() => onOpenSheet('plans')}
         />
       </DividedList>
-      <RecordButtonView
-        isTravelling={isTravelling}
-        isLocked={isLocked}
-        onPress={onRecord}
-        onLongPress={() => onOpenSheet('timeAdjust')}
-      />
+      {!hasLargeText && recordButton}
       <View style={styles.links}>
         <Button
           variant="link"
@@ -91,11 +99,12 @@ export function TodayScreenView({
   onAddDestination,
 }: TodayScreenViewProps) {
   const styles = useStyles();
+  const { scrollRef, handleLayout } = useNoticeLayout();
   const insets = useSafeAreaInsets();
   return (
     <Screen>
       <View style={[styles.statusBarFill, { height: insets.top }]} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         <View style={styles.overscrollFill} />
         <View style={styles.banner}>
           <View style={styles.bannerHeader}>
@@ -136,6 +145,8 @@ export function TodayScreenView({
               <WelcomeSteps onAddDestination={onAddDestination} />
             )}
           </Card>
+        </View>
+        <View style={styles.notices} onLayout={handleLayout}>
           {children}
         </View>
       </ScrollView>

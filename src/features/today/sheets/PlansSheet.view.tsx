@@ -6,6 +6,7 @@ import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { useState } from 'react';
 import { DividedList } from '../../../components/DividedList';
+import { useOverlays } from '../../../components/overlays/overlayState';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { ActionRow } from '../../../components/rows/ActionRow';
 import {
@@ -48,6 +49,7 @@ export function PlansSheetView({
   onClose,
 }: PlansSheetViewProps) {
   const [step, setStep] = useState<Step>({ name: 'menu' });
+  const { blockTaps } = useOverlays();
   const { destination } = digest;
   const dueDate = getDueDate(commute, time.timeZone);
   const dayPhrase = formatDatePhrase(
@@ -63,11 +65,17 @@ export function PlansSheetView({
     .map(([date]) => date)
     .sort();
 
+  function showStep(nextStep: Step): void {
+    // The form's submit button appears where the pressed row was.
+    blockTaps();
+    setStep(nextStep);
+  }
+
   function addCommute({ date, targetAt }: Commute): void {
     if (targetAt > time.now) {
       onSetOverride(date, GOING_AS_USUAL);
     } else {
-      setStep({ name: 'target', date });
+      showStep({ name: 'target', date });
     }
   }
 
@@ -101,7 +109,7 @@ export function PlansSheetView({
             icon={faClock}
             title={`Different time ${dayPhrase}`}
             description="Other days stay as they are"
-            onPress={() => setStep({ name: 'target', date: commute.date })}
+            onPress={() => showStep({ name: 'target', date: commute.date })}
           />
           {Boolean(destination.dayOverrides[commute.date]?.targetArrival) && (
             <ActionRow
@@ -114,7 +122,7 @@ export function PlansSheetView({
             icon={faPause}
             title="Pause until…"
             description="For a holiday or time at home"
-            onPress={() => setStep({ name: 'pause' })}
+            onPress={() => showStep({ name: 'pause' })}
           />
           {isPaused(destination, time.today) && (
             <ActionRow

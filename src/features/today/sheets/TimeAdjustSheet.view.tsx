@@ -12,6 +12,7 @@ import {
   type Instant,
 } from '../../../domain/time/units';
 import { SPACING } from '../../../theme/tokens';
+import { ClockFigureView } from '../components/ClockFigure.view';
 import type { TimeContext } from '../model/timeContext';
 
 const STEP_MINUTES = [-15, -5, -1, 1, 5];
@@ -44,9 +45,7 @@ export function TimeAdjustSheetView({
   return (
     <Sheet title={`When did you ${tap}?`} onClose={onClose}>
       <View style={styles.readout}>
-        <Text variant="display" align="center" style={styles.clockTime}>
-          {clockTime}
-        </Text>
+        <ClockFigureView clockTime={clockTime} color="text" />
         <Text variant="label" color="textSecondary">
           {minutesAgo <= 0 ? 'Just now' : `${formatDuration(minutesAgo)} ago`}
         </Text>
@@ -75,7 +74,6 @@ export function TimeAdjustSheetView({
 
 const styles = StyleSheet.create({
   readout: { alignItems: 'center', paddingVertical: SPACING.s },
-  clockTime: { fontVariant: ['tabular-nums'] },
   steps: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.s },
-  step: { flexGrow: 1 },
+  step: { flexGrow: 1, paddingHorizontal: 0 },
 });

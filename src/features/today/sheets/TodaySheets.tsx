@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useActionRunner } from '../../../components/hooks/useActionRunner';
+import { useOverlays } from '../../../components/overlays/overlayState';
 import { getNextCommute } from '../../../domain/advice/commute';
+import { formatDate } from '../../../domain/time/format';
 import type { Instant } from '../../../domain/time/units';
 import { getEarliestAdjustedTime } from '../../../domain/trips/timeAdjustment';
 import {
@@ -35,14 +37,22 @@ export function TodaySheets({
 }: TodaySheetsProps) {
   const navigation = useNavigation();
   const runAction = useActionRunner();
+  const { showToast } = useOverlays();
   const digests = useAppState(state => state.digests);
   const time = useTimeContext();
-  const destinationId = model.digest.destination.id;
+  const { id: destinationId, name } = model.digest.destination;
   const tap = model.banner.kind === 'trip' ? 'arrive' : 'leave';
 
-  function closeAndRun(action: Action<void>): void {
+  /** `confirmation` is for a change that can move Today to another destination. */
+  async function closeAndRun(
+    action: Action<void>,
+    confirmation?: string,
+  ): Promise<void> {
     onClose();
-    runAction(action);
+    const { isSaved } = await runAction(action);
+    if (isSaved && confirmation) {
+      showToast({ tone: 'success', message: confirmation });
+    }
   }
 
   switch (sheet) {
@@ -60,7 +70,7 @@ export function TodaySheets({
           }}
           onAdd={() => {
             onClose();
-            navigation.navigate('DestinationEdit', {});
+            navigation.navigate('DestinationEdit', { selectsOnToday: true });
           }}
           onClose={onClose}
         />
@@ -97,13 +107,17 @@ export function TodaySheets({
           commute={model.nextCommute}
           time={time}
           onSetOverride={(date, override) =>
-            closeAndRun(transaction =>
-              setDayOverride(transaction, destinationId, date, override),
+            closeAndRun(
+              transaction =>
+                setDayOverride(transaction, destinationId, date, override),
+              override.going ? undefined : `Trip to ${name} skipped`,
             )
           }
           onPause={resumeDate =>
-            closeAndRun(transaction =>
-              pauseDestination(transaction, destinationId, resumeDate),
+            closeAndRun(
+              transaction =>
+                pauseDestination(transaction, destinationId, resumeDate),
+              `${name} paused until ${formatDate(resumeDate, time.today)}`,
             )
           }
           onResume={() =>
