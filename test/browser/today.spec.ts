@@ -176,6 +176,14 @@ test.describe('with sample trips', () => {
     await app.expectText('Office paused until Mon 18 Jan');
   });
 
+  test('a tap outside a sheet closes it', async ({ app }) => {
+    await app.pressButton('Change plans');
+    await app.getButton('Close').hover();
+    await app.phone.click({ position: { x: 200, y: 100 } });
+
+    await expect(app.phone.getByRole('dialog')).toHaveCount(0);
+  });
+
   test('Leave on the widget closes the time-adjust sheet', async ({ app }) => {
     await app.pressButton('Left earlier?');
     await app.pressButton('15 minutes earlier');

@@ -1,27 +1,51 @@
 import {
   BottomSheetBackdrop,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { useOverlays } from './overlayState';
 
-/** Hidden from screen readers, which use the Close button. */
+/**
+ * `BottomSheetBackdrop` only draws: on react-native-web it lets taps through.
+ * Hidden from screen readers, which use the Close button.
+ */
 export function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps) {
   const styles = useStyles();
+  const { close } = useBottomSheet();
+  const isOpen = useStore(
+    useOverlays().state,
+    state => state.openSheetCount > 0,
+  );
   return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      accessibilityHint={null}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      style={[style, styles.backdrop]}
-    />
+    <>
+      {' '}
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        accessibilityHint={null}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        pressBehavior="none"
+        style={[style, styles.backdrop]}
+      />
+      {isOpen && (
+        <Pressable
+          accessible={false}
+          importantForAccessibility="no"
+          tabIndex={-1}
+          onPress={() => close()}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
   );
 }
 
