@@ -160,7 +160,7 @@ function hasTripTimes({
   );
 }
 
-function isSecondaryColumn({ header, samples }: Column): boolean {
+export function isSecondaryColumn({ header, samples }: Column): boolean {
   return SECONDARY_PATTERN.test(header) && !samples.every(isName);
 }
 

@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { partition } from 'es-toolkit/array/partition';
 import { InvalidFileError } from '../invalidFileError';
+import { findColumnAmbiguity } from './ambiguousColumns';
 import { assignColumnRoles, listColumns, type Columns } from './columns';
 import { parseSampleRows, type CsvRow } from './csvRows';
 import { parseDateTimeCell } from './dateTimeCell';
@@ -22,6 +23,7 @@ export interface Layout {
   /** Titles of the columns with and without a role. */
   usedTitles: string[];
   unusedTitles: string[];
+  ambiguityMessage: string | null;
   /** True for the app's own export, whose text is read verbatim. */
   isOwnExport: boolean;
 }
@@ -43,6 +45,7 @@ function listCandidateLayouts(rows: CsvRow[], delimiter: string): Layout[] {
         duration && detectDurationUnits(duration.header, duration.samples),
       usedTitles: usedColumns.map(column => column.title),
       unusedTitles: unusedColumns.map(column => column.title),
+      ambiguityMessage: findColumnAmbiguity(columns, unusedColumns),
       isOwnExport: EXPORT_TITLES.every(
         (title, index) => headerRow.cells[index]?.trimEnd() === title,
       ),
@@ -94,6 +97,9 @@ export function detectLayout(text: string): Layout {
   );
   if (!layout) {
     throw new InvalidFileError(describeFailure(text, layouts));
+  }
+  if (layout.ambiguityMessage !== null) {
+    throw new InvalidFileError(layout.ambiguityMessage);
   }
   return layout;
 }

@@ -62,6 +62,16 @@ test.each([
     'No column of departure times',
   ],
   ['no end', 'date,start\n2026-08-14,8:00', 'No column of arrival times'],
+  [
+    'times as fractions of a day',
+    'date,start,stop\n2026-08-14,0.34,0.36',
+    '“start” holds numbers like 0.34',
+  ],
+  [
+    'legs without a total',
+    'date,start,walk minutes,train minutes\n2026-08-14,8:00,10,25',
+    'look like parts of a trip',
+  ],
   ['binary content', 'PK\u0003\u0004\0\0', 'save it as “CSV UTF-8”'],
   [
     'an unclosed quote',
