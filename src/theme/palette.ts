@@ -20,7 +20,6 @@ export interface Palette {
   accentTint: string;
   /** Accent for filled surfaces, which carry `onFill` text. */
   accentFill: string;
-  accentFillPressed: string;
   banner: string;
   bannerInset: string;
   onFill: string;
@@ -48,7 +47,6 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     accent: '#1344FF',
     accentTint: '#F0F4FF',
     accentFill: '#1344FF',
-    accentFillPressed: '#0D34CC',
     banner: '#1344FF',
     bannerInset: '#0D34CC',
     onFill: '#FFFFFF',
@@ -79,7 +77,6 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     accent: '#8FA8FF',
     accentTint: '#1D2748',
     accentFill: '#2F5BFF',
-    accentFillPressed: '#2148DB',
     banner: '#1535B8',
     bannerInset: '#0E2689',
     onFill: '#FFFFFF',

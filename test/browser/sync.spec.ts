@@ -9,7 +9,7 @@ async function setBothOffline(app: AppDriver, isOffline: boolean) {
 test.beforeEach(({ app }) => app.openApp('08:00'));
 
 test.describe('two phones', () => {
-  test('acceptance check 11: a destination appears on the other phone once both are online', async ({
+  test('a destination appears on the other phone once both are online', async ({
     app,
   }) => {
     await app.setPanelCheckbox('Show second phone', true);
