@@ -11,6 +11,7 @@ import type { DestinationDigest } from '../../../domain/records/digest';
 import type { Trip } from '../../../domain/records/trip';
 import type { LocalDate } from '../../../domain/time/calendar';
 import type { TimeSettings } from '../../../domain/time/format';
+import { HistoryCell } from '../components/HistoryCell';
 import {
   HistoryFooterView,
   type HistoryStatus,
@@ -87,6 +88,7 @@ export function DestinationDetailScreenView({
         ref={listRef}
         data={trips}
         keyExtractor={getTripKey}
+        CellRendererComponent={HistoryCell}
         renderItem={({ item: trip }) => (
           <HistoryRowView
             row={createHistoryRow(trip, destination, today, timeSettings)}
