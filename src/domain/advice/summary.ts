@@ -4,9 +4,10 @@ import { getDurationMinutes, type ClosedTrip } from '../records/trip';
 import { getWeekday, WEEKDAYS, type Weekday } from '../time/calendar';
 import { replayEstimates } from './backtest';
 import { getTripDate, listCountedTrips } from './countedTrips';
-import { DEFAULT_WINDOW_SIZE } from './estimate';
+import { DEFAULT_WINDOW_SIZE, getEstimate } from './estimate';
 import { getPercentileRank, getValueAtRank } from './statistics';
 
+const FALLBACK_DURATION_MINUTES = 30;
 const TREND_TRIP_COUNT = 14;
 export const TRACK_RECORD_TRIP_COUNT = 20;
 
@@ -48,6 +49,15 @@ export function summarizeTrips(digest: DestinationDigest): TripSummary | null {
     ),
     slowestMinutes: Math.max(...durations),
   };
+}
+
+/** The duration to assume for a trip with one unknown end. */
+export function getTypicalMinutes(digest: DestinationDigest): number {
+  return (
+    summarizeTrips(digest)?.medianMinutes ??
+    getEstimate(digest)?.minutes ??
+    FALLBACK_DURATION_MINUTES
+  );
 }
 
 /** The last 14 counted trips, oldest first. */

@@ -1,5 +1,4 @@
-import { getEstimate } from '../../domain/advice/estimate';
-import { summarizeTrips } from '../../domain/advice/summary';
+import { getTypicalMinutes } from '../../domain/advice/summary';
 import type { DetectionCandidate } from '../../domain/detection/candidate';
 import {
   findPairedDeparture,
@@ -19,9 +18,6 @@ import {
   selectDetectionContext,
   selectPendingCandidates,
 } from './detectionSelectors';
-
-/** The guessed duration for a destination with no trip and no estimate. */
-const DEFAULT_GUESS_MINUTES = 30;
 
 export const SHORT_ARRIVAL_MESSAGE =
   'A detected arrival was not saved: it came under a minute after you left.';
@@ -52,10 +48,7 @@ function saveGuessedTrip(
   { destinationId, at }: DetectionCandidate,
 ): ArrivalResult {
   const digest = requireDigest(transaction, destinationId);
-  const minutes =
-    summarizeTrips(digest)?.medianMinutes ??
-    getEstimate(digest)?.minutes ??
-    DEFAULT_GUESS_MINUTES;
+  const minutes = getTypicalMinutes(digest);
   const openTrip = createOpenTrip(transaction, {
     destinationId,
     departAt: at - minutes * MINUTE_MS,

@@ -1,7 +1,6 @@
 import { getTripDate } from '../../../domain/advice/countedTrips';
-import { getEstimate } from '../../../domain/advice/estimate';
 import { getTarget, isCommuteDay } from '../../../domain/advice/schedule';
-import { summarizeTrips } from '../../../domain/advice/summary';
+import { getTypicalMinutes } from '../../../domain/advice/summary';
 import type { DestinationDigest } from '../../../domain/records/digest';
 import { resolveTripTimeZone, type Trip } from '../../../domain/records/trip';
 import { addDays } from '../../../domain/time/calendar';
@@ -17,7 +16,6 @@ import {
 } from '../../../domain/time/units';
 import type { TripFields } from '../../../store/actions/tripActions';
 
-const FALLBACK_DURATION_MINUTES = 30;
 const MISSED_COMMUTE_SEARCH_DAYS = 7;
 
 /** The starting point of Trip edit. */
@@ -30,11 +28,7 @@ export interface TripDraft {
 }
 
 function getTypicalDurationMs(digest: DestinationDigest): number {
-  const minutes =
-    summarizeTrips(digest)?.medianMinutes ??
-    getEstimate(digest)?.minutes ??
-    FALLBACK_DURATION_MINUTES;
-  return minutes * MINUTE_MS;
+  return getTypicalMinutes(digest) * MINUTE_MS;
 }
 
 /** The latest past target of the last week for which no trip is recorded. */
