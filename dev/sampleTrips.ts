@@ -7,12 +7,13 @@ import {
   getWeekday,
   type LocalDate,
 } from '../src/domain/time/calendar';
-import { toInstant, toLocalDateTime } from '../src/domain/time/timeZone';
+import { toInstant } from '../src/domain/time/timeZone';
 import { MINUTE_MS } from '../src/domain/time/units';
 import {
   addDestination,
   updateDestination,
 } from '../src/store/actions/destinationActions';
+import { getToday } from '../src/store/actions/scheduleActions';
 import {
   addPastTrip,
   findOverlappingTrip,
@@ -39,10 +40,6 @@ export const SAMPLE_PINS = {
   originPin: { ...DEFAULT_POSITION, label: 'Home' },
   destPin: { lat: 51.4934, lng: -0.2246, label: SAMPLE_NAME },
 } satisfies Partial<DestinationFields>;
-
-function getToday({ now, timeZone }: Transaction): LocalDate {
-  return toLocalDateTime(now, timeZone).date;
-}
 
 function ensureSampleDestination(transaction: Transaction) {
   const existing = transaction.state.digests.find(

@@ -2,7 +2,9 @@ import { partition } from 'es-toolkit/array/partition';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { DestinationDigest } from '../domain/records/digest';
+import type { LocalDate } from '../domain/time/calendar';
 import type { TimeSettings } from '../domain/time/format';
+import { toLocalDateTime } from '../domain/time/timeZone';
 import { floorToMinute, type Instant } from '../domain/time/units';
 import type { Services } from '../services/services';
 import { localStateSchema, type LocalState } from './local/localState';
@@ -54,6 +56,13 @@ export function createInitialState({ clock, lifecycle }: Services): AppState {
     locationStatus: INITIAL_LOCATION_STATUS,
     syncStatus: INITIAL_SYNC_STATUS,
   };
+}
+
+export function selectToday({
+  currentMinute,
+  timeSettings,
+}: AppState): LocalDate {
+  return toLocalDateTime(currentMinute, timeSettings.timeZone).date;
 }
 
 /** Where `allDigests` repeats a destination, the first occurrence is kept. */

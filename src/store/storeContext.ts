@@ -1,8 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore as useZustandStore } from 'zustand';
 import type { LocalDate } from '../domain/time/calendar';
-import { toLocalDateTime } from '../domain/time/timeZone';
-import type { AppState } from './appState';
+import { selectToday, type AppState } from './appState';
 import type { Store } from './store';
 
 export const StoreContext = createContext<Store | null>(null);
@@ -23,8 +22,5 @@ export function useAppState<Selected>(
 }
 
 export function useToday(): LocalDate {
-  return useAppState(
-    state =>
-      toLocalDateTime(state.currentMinute, state.timeSettings.timeZone).date,
-  );
+  return useAppState(selectToday);
 }

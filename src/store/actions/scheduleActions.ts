@@ -6,7 +6,7 @@ import type { Transaction } from '../transaction';
 import { updateDestination } from './destinationActions';
 import { requireDigest } from './lookups';
 
-function getToday({ now, timeZone }: Transaction): LocalDate {
+export function getToday({ now, timeZone }: Transaction): LocalDate {
   return toLocalDateTime(now, timeZone).date;
 }
 

@@ -1,16 +1,10 @@
 import { NIL as NIL_UUID, v5 as createUuidV5 } from 'uuid';
-import type { LocalDate } from '../../domain/time/calendar';
-import { toLocalDateTime } from '../../domain/time/timeZone';
 import { buildWidgetSnapshot } from '../../domain/widget/snapshotBuilder';
 import type { WidgetSnapshot } from '../../domain/widget/widgetSnapshot';
-import type { AppState } from '../appState';
+import { selectToday, type AppState } from '../appState';
 import type { Reconciler } from '../runtime/reconciler';
 import type { Store } from '../store';
 import { applyQueueItem, parseQueue } from './requestQueue';
-
-function selectToday({ currentMinute, timeSettings }: AppState): LocalDate {
-  return toLocalDateTime(currentMinute, timeSettings.timeZone).date;
-}
 
 function selectSnapshot(state: AppState): WidgetSnapshot {
   const { digests, timeSettings, local } = state;
