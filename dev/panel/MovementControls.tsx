@@ -43,10 +43,9 @@ export function MovementControls({ phone }: { phone: BrowserPhone }) {
     field: PinField,
     transition: 'enter' | 'exit',
   ): Promise<void> {
-    let pin: Pin | undefined;
-    await phone.app.runTask(async runtime => {
+    const pin = await phone.app.runTask(async runtime => {
       await runtime.refresh();
-      pin = findCurrentPin(runtime.store, field);
+      return findCurrentPin(runtime.store, field);
     });
     if (pin) {
       await phone.crossRegionsAt(pin, transition);
